@@ -1,0 +1,5 @@
+export * from './bounds';
+export * from './line';
+export * from './projection';
+export * from './sphere';
+export * from './tiles';
