@@ -1,0 +1,2 @@
+export { type Measures, measuresIn, useMeasures } from './hooks/useMeasures';
+export { changePreferences, loadPreferences, usePreferences } from './store/preferencesStore';

@@ -1,0 +1,2 @@
+/** Browsers send their own agent and a Referer. */
+export const userAgentHeader: Record<string, string> = {};

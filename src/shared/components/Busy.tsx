@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { space } from '@shared/design';
+import { t } from '@shared/i18n';
+
+import { Text } from './Text';
+
+interface BusyProps {
+  text?: string;
+}
+
+export function Busy({ text = t('common.loading') }: BusyProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <ActivityIndicator size={20} aria-label={text} />
+      <Text variant="label" color="textMuted" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space, target, themedStyles } from '@shared/design';
+import { t } from '@shared/i18n';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenProps {
+  title: string;
+  onBack?: () => void;
+  /** White icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False where the children fill the page themselves, as a map or a long list does. */
+  scrolls?: boolean;
+  /** Sheets, which cover header and footer too. */
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  onBack,
+  actions,
+  footer,
+  scrolls = true,
+  overlay,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { paddingTop: top }]}>
+        {onBack ? (
+          <IconButton icon="arrow-left" label={t('common.back')} color="white" onPress={onBack} />
+        ) : null}
+        <View style={[styles.titleBox, !onBack && styles.titleAlone]}>
+          <Text variant="heading" role="heading" color="white" maxScale={1.4} numberOfLines={2}>
+            {title}
+          </Text>
+        </View>
+        {actions}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              onBack && !footer && { paddingBottom: bottom + space.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+      {overlay}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    backgroundColor: palette.header,
+  },
+  titleBox: { flex: 1, minHeight: target.riding, justifyContent: 'center', paddingHorizontal: space.xs },
+  titleAlone: { paddingLeft: space.md },
+  content: { flexGrow: 1, gap: space.md, padding: space.md },
+  footer: {
+    gap: space.sm,
+    padding: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+}));

@@ -1,0 +1,64 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { radius, space, target, themedStyles, typeStyle, usePalette } from '@shared/design';
+
+import { Icon, type IconName } from './Icon';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** For screen readers, and the placeholder unless one is given. */
+  label: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+export function TextField({ label, icon, trailing, onFocus, onBlur, ...rest }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={[styles.field, isFocused && styles.focused]}>
+      {icon ? <Icon name={icon} color="textMuted" /> : null}
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.textMuted}
+        maxFontSizeMultiplier={2}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={styles.input}
+        {...rest}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  focused: { borderColor: palette.primary },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: target.normal,
+    fontSize: typeStyle('body').fontSize,
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

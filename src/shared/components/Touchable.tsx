@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { target } from '@shared/design';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** For screen readers. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: labelled, large enough for a thumb, and visibly pressed. */
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  disabled,
+  ...rest
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: target.normal, minWidth: target.normal },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

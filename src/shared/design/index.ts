@@ -1,0 +1,4 @@
+export * from './palette';
+export * from './paper';
+export * from './theme';
+export * from './tokens';

@@ -1,0 +1,80 @@
+const fixed = {
+  white: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+  /** Riding surfaces: 7:1 under `white`, and `caution` under `onCaution`. */
+  cue: '#0D47A1',
+  cueDeep: '#082C66',
+  arrived: '#1B5E20',
+  offRoute: '#A31515',
+  caution: '#FF9800',
+  onCaution: '#1A1A1A',
+  /** On the map. Pins and places carry white glyphs. */
+  routeLine: '#4CAF50',
+  ridingLine: '#2196F3',
+  routeCasing: '#1A365D',
+  mutedLine: '#9AA5B1',
+  pinStart: '#2E7D32',
+  pinStop: '#1565C0',
+  pinEnd: '#C62828',
+  pinWaypoint: '#5E35B1',
+  headwind: '#E65100',
+  tailwind: '#00ACC1',
+  placeServices: '#0369A1',
+  placeRest: '#15803D',
+  placeBike: '#C2410C',
+  placeEmergency: '#DC2626',
+  placeFood: '#6B7280',
+  /** Climbs, by gradient. */
+  gradeEasy: '#FBC02D',
+  gradeModerate: '#FB8C00',
+  gradeSteep: '#E53935',
+  gradeSevere: '#8E1B5B',
+};
+
+export const lightPalette = {
+  ...fixed,
+  page: '#F5F5F5',
+  surface: '#FFFFFF',
+  fill: '#F0F0F0',
+  border: '#E0E0E0',
+  outline: '#888888',
+  text: '#1A1A1A',
+  textMuted: '#555555',
+  header: '#2E7D32',
+  primary: '#2E7D32',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#E8F5E9',
+  accent: '#0D47A1',
+  onAccent: '#FFFFFF',
+  accentTint: '#E3F2FD',
+  danger: '#A31515',
+  onDanger: '#FFFFFF',
+  dangerTint: '#FFEBEE',
+  cautionTint: '#FFF3E0',
+};
+
+export type Palette = typeof lightPalette;
+
+export type PaletteColor = keyof Palette;
+
+export const darkPalette: Palette = {
+  ...fixed,
+  page: '#121412',
+  surface: '#1E211E',
+  fill: '#2B2F2B',
+  border: '#3A3F3A',
+  outline: '#8A908A',
+  text: '#F5F5F5',
+  textMuted: '#C2C7C2',
+  header: '#1B3A1E',
+  primary: '#81C784',
+  onPrimary: '#0B2A0E',
+  primaryTint: '#1D3320',
+  accent: '#90CAF9',
+  onAccent: '#06213F',
+  accentTint: '#14293F',
+  danger: '#FFB4AB',
+  onDanger: '#4A0A0A',
+  dangerTint: '#3F1A1A',
+  cautionTint: '#3B2A10',
+};

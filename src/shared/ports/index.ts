@@ -1,0 +1,3 @@
+export type * from './cycleRoutes.types';
+export type * from './ports.types';
+export * from './registry';

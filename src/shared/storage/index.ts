@@ -1,0 +1,2 @@
+export { keyValue } from './keyValue';
+export type { KeyValueStore } from './keyValue.types';

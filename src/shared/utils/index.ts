@@ -1,0 +1,2 @@
+export * from './job.utils';
+export * from './stamp.utils';
