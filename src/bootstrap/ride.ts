@@ -1,0 +1,1 @@
+export function launchRide(_settingsLoaded: Promise<unknown>): void {}

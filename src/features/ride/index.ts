@@ -1,0 +1,2 @@
+export { NavigationScreen } from './screens/NavigationScreen';
+export { RideSummaryScreen } from './screens/RideSummaryScreen';

@@ -1,0 +1,1 @@
+export { RouteReadyScreen } from './screens/RouteReadyScreen';

@@ -1,0 +1,3 @@
+import type { Command } from './command.types';
+
+export const inspect: Command = async () => [];

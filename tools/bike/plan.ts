@@ -1,0 +1,3 @@
+import type { Command } from './command.types';
+
+export const plan: Command = async () => [];

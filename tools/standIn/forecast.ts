@@ -1,0 +1,3 @@
+import type { Service } from './service.types';
+
+export const forecast: Service = () => ({ status: 501, body: '' });

@@ -1,0 +1,3 @@
+import type { Service } from './service.types';
+
+export const photon: Service = () => ({ status: 501, body: '' });
