@@ -3,7 +3,6 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const { paths } = require('./tsconfig.json').compilerOptions;
 
 const esmPackages = [
-  '@gorhom',
   '@maplibre',
   '@mapbox',
   '@exodus',
