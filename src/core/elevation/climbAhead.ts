@@ -1,0 +1,46 @@
+import { finish } from '@core/job';
+import type { Climb, Route } from '@core/model';
+
+import { gradePctBetween, heightAt, heightsOf } from './heights';
+
+export interface ClimbAhead {
+  climb: Climb;
+  /** 0 once the rider is on the climb. */
+  toFootM: number;
+  toTopM: number;
+  ascentLeftM: number;
+  /** The climb's average before it; on it, that of the next 100 m. */
+  gradePct: number;
+}
+
+const GRADE_AHEAD_M = 100;
+
+export const topOf = ({ startM, lengthM }: Climb): number => startM + lengthM;
+
+/** The climb that the rider is on, or else the next one. */
+export function climbAhead(route: Route, progressM: number): ClimbAhead | null {
+  const { climbs } = route;
+  let low = 0;
+  let high = climbs.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (topOf(climbs[middle]) > progressM) high = middle;
+    else low = middle + 1;
+  }
+  if (low === climbs.length) return null;
+
+  const climb = climbs[low];
+  const topM = topOf(climb);
+  const ahead = { climb, toFootM: Math.max(0, climb.startM - progressM), toTopM: topM - progressM };
+  if (ahead.toFootM > 0) return { ...ahead, ascentLeftM: climb.ascentM, gradePct: climb.avgGradePct };
+
+  const heights = finish(heightsOf(route));
+  const topEleM = heightAt(heights, topM);
+  const shareLeft = (topEleM - heightAt(heights, progressM)) / (topEleM - heightAt(heights, climb.startM));
+  const fromM = Math.min(progressM, topM - GRADE_AHEAD_M);
+  return {
+    ...ahead,
+    ascentLeftM: climb.ascentM * Math.max(0, Math.min(1, shareLeft || 0)),
+    gradePct: gradePctBetween(heights, fromM, fromM + GRADE_AHEAD_M),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './climbAhead';
+export * from './climbs';
+export * from './heights';
+export * from './rideTime';

@@ -1,0 +1,3 @@
+export * from './hints';
+export * from './landmarks';
+export * from './shapeCues';
