@@ -1,0 +1,2 @@
+export type * from './view.types';
+export * from './virtualRider';
