@@ -1,0 +1,167 @@
+import { z } from 'zod';
+
+import type { Job } from '@core/job';
+import { GPX, type LatLngEle, Problem, type Waypoint } from '@core/model';
+
+import { slicesOf } from './slices';
+import {
+  attributesOf,
+  childrenOf,
+  fieldOf,
+  parseFully,
+  parseSlice,
+  tagOf,
+  textOf,
+  type XmlNode,
+} from './xml.parser';
+
+export interface GpxPoint extends LatLngEle {
+  /** Seconds since 1970. Only read on request. */
+  t?: number;
+}
+
+/** A `trk`, or a `rte` as a track of one segment. */
+export interface GpxTrack {
+  name: string;
+  segments: GpxPoint[][];
+  droppedPoints: number;
+}
+
+export interface GpxDocument {
+  creator: string;
+  title: string;
+  tracks: GpxTrack[];
+  routes: GpxTrack[];
+  waypoints: Waypoint[];
+  hasRoot: boolean;
+  hasRootEnd: boolean;
+}
+
+const LONGEST_NAME = 200;
+const LONGEST_DESCRIPTION = 4000;
+/** A longer point is parsed in full, which also checks how deeply it nests. */
+const LONGEST_PLAIN_POINT = 1500;
+/** Devices write values such as -32768 for a height that they do not know. */
+const HEIGHTS_M = { lowest: -500, highest: 9000 };
+
+const FIELD_PATTERNS = {
+  ele: /<(?:[\w.-]+:)?(?:ele(?:\s[^>]*)?>([^<]*)|extensions)/,
+  time: /<(?:[\w.-]+:)?(?:time(?:\s[^>]*)?>([^<]*)|extensions)/,
+};
+const DECIMAL = /^\s*[+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?\s*$/i;
+const HAS_ZONE = /(?:z|[+-]\d\d:?\d\d)$/i;
+
+const positionSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+
+/** Some programs write the decimal comma of their user's language. */
+const numberOf = (text = ''): number => (DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN);
+
+/** GPX times are in UTC even where they do not say so. */
+const secondsOf = (time: string): number => Date.parse(HAS_ZONE.test(time) ? time : `${time}Z`) / 1000;
+
+const nameOf = (text = ''): string => text.replace(/\s+/g, ' ').trim().normalize().slice(0, LONGEST_NAME);
+
+function positionOf(node: XmlNode): GpxPoint | undefined {
+  const { lat, lon } = attributesOf(node);
+  return positionSchema.safeParse({ lat: numberOf(lat), lon: numberOf(lon) }).data;
+}
+
+function pointFieldOf(children: XmlNode[], tag: keyof typeof FIELD_PATTERNS): string | undefined {
+  const unparsed = children.length === 1 ? children[0]['#text'] : undefined;
+  if (typeof unparsed !== 'string') return fieldOf(children, tag);
+  if (unparsed.length > LONGEST_PLAIN_POINT) return fieldOf(parseFully(unparsed), tag);
+  return FIELD_PATTERNS[tag].exec(unparsed)?.[1];
+}
+
+function waypointOf(node: XmlNode, children: XmlNode[]): Waypoint | undefined {
+  const position = positionOf(node);
+  const desc = (fieldOf(children, 'desc')?.trim() || fieldOf(children, 'cmt')?.trim() || '')
+    .slice(0, LONGEST_DESCRIPTION)
+    .normalize();
+  return position && { ...position, name: nameOf(fieldOf(children, 'name')), ...(desc ? { desc } : {}) };
+}
+
+function openTrack(tracks: GpxTrack[]): GpxTrack {
+  const track = { name: '', segments: [[]], droppedPoints: 0 };
+  tracks.push(track);
+  return track;
+}
+
+const currentOf = (tracks: GpxTrack[]): GpxTrack => tracks[tracks.length - 1] ?? openTrack(tracks);
+
+export function checkGpxSize(byteCount: number): void {
+  if (byteCount > GPX.maxBytes) throw new Problem('gpx.tooLarge', { limit: GPX.maxBytes / 2 ** 20 });
+}
+
+/** Collects what a file holds, in file order. It asks little of the nesting, because real files break it. */
+export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): Job<GpxDocument> {
+  checkGpxSize(bytes.length);
+  const found: GpxDocument = {
+    creator: '',
+    title: '',
+    tracks: [],
+    routes: [],
+    waypoints: [],
+    hasRoot: false,
+    hasRootEnd: false,
+  };
+  let latest: GpxTrack | undefined;
+
+  function addPoint(track: GpxTrack, node: XmlNode, children: XmlNode[]): void {
+    const point = positionOf(node);
+    if (!point) {
+      track.droppedPoints++;
+      return;
+    }
+    const ele = numberOf(pointFieldOf(children, 'ele'));
+    if (ele >= HEIGHTS_M.lowest && ele <= HEIGHTS_M.highest) point.ele = ele;
+    const t = withTimes ? secondsOf(pointFieldOf(children, 'time')?.trim() ?? '') : NaN;
+    if (!Number.isNaN(t)) point.t = t;
+    track.segments[track.segments.length - 1].push(point);
+  }
+
+  function take(node: XmlNode, parent: string): void {
+    const tag = tagOf(node);
+    const children = childrenOf(node, tag);
+    switch (tag) {
+      case 'trkpt':
+        addPoint(currentOf(found.tracks), node, children);
+        break;
+      // Garmin's software traces the road between a route's points with `rpt`.
+      case 'rtept':
+      case 'rpt':
+        addPoint(currentOf(found.routes), node, children);
+        break;
+      case 'trkseg':
+        currentOf(found.tracks).segments.push([]);
+        break;
+      case 'trk':
+      case 'rte':
+        latest = openTrack(tag === 'trk' ? found.tracks : found.routes);
+        break;
+      case 'wpt': {
+        const waypoint = waypointOf(node, children);
+        if (waypoint) found.waypoints.push(waypoint);
+        break;
+      }
+      case 'name':
+        // Without a parent, the name's track began in an earlier slice.
+        if (parent === 'metadata' || parent === 'gpx') found.title ||= nameOf(textOf(children));
+        else if (latest && ['trk', 'rte', ''].includes(parent)) latest.name ||= nameOf(textOf(children));
+        break;
+      case 'gpx':
+        found.hasRoot = true;
+        found.creator ||= attributesOf(node).creator ?? '';
+    }
+    for (let index = 0; index < children.length; index++) {
+      if (!('#text' in children[index])) take(children[index], tag);
+    }
+  }
+
+  for (const { xml, share, hasRootEnd } of slicesOf(bytes)) {
+    parseSlice(xml).forEach((node) => take(node, ''));
+    found.hasRootEnd ||= hasRootEnd;
+    yield share;
+  }
+  return found;
+}

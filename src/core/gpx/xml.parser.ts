@@ -1,0 +1,64 @@
+import { type X2jOptions, XMLParser } from 'fast-xml-parser';
+
+import { Problem } from '@core/model';
+
+/** One element or text as fast-xml-parser keeps them in order: `{ tag: children, ':@': attributes }`. */
+export type XmlNode = Record<string, unknown>;
+
+const MAX_DEPTH = 100;
+const OPTIONS: X2jOptions = {
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  parseTagValue: false,
+  ignorePiTags: true,
+  jPath: false,
+  htmlEntities: true,
+  maxNestedTags: MAX_DEPTH,
+};
+
+const fullParser = new XMLParser({ ...OPTIONS, trimValues: false });
+// Twice as fast, because it hands over what is inside a point as one text.
+const quickParser = new XMLParser({ ...OPTIONS, stopNodes: ['*.trkpt', '*.rtept'] });
+const NEEDS_FULL_PARSER = /<!|rpt\s/;
+
+export function parseFully(xml: string): XmlNode[] {
+  try {
+    return fullParser.parse(xml);
+  } catch (cause) {
+    const isTooDeep = cause instanceof Error && cause.message.includes('nested tags');
+    throw new Problem(isTooDeep ? 'gpx.tooDeep' : 'gpx.damaged', { depth: MAX_DEPTH }, { cause });
+  }
+}
+
+/** A point in the result holds either its elements or, as its only child, their unparsed text. */
+export function parseSlice(xml: string): XmlNode[] {
+  if (NEEDS_FULL_PARSER.test(xml)) return parseFully(xml);
+  try {
+    return quickParser.parse(xml);
+  } catch {
+    // The slice ends inside a point, or is damaged.
+    return parseFully(xml);
+  }
+}
+
+export function tagOf(node: XmlNode): string {
+  for (const key in node) if (key !== ':@') return key;
+  return '';
+}
+
+export function childrenOf(node: XmlNode, tag: string): XmlNode[] {
+  const children = node[tag];
+  return Array.isArray(children) ? children : [];
+}
+
+export const attributesOf = (node: XmlNode): Partial<Record<string, string>> => node[':@'] ?? {};
+
+export const textOf = (nodes: XmlNode[]): string => nodes.map((node) => node['#text'] ?? '').join('');
+
+/** The text of the first element with this tag. */
+export function fieldOf(nodes: XmlNode[], tag: string): string | undefined {
+  const field = nodes.find((node) => tag in node);
+  return field && textOf(childrenOf(field, tag));
+}
