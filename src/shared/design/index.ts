@@ -1,3 +1,4 @@
+export * from './mapColors';
 export * from './palette';
 export * from './paper';
 export * from './theme';

@@ -1,0 +1,92 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { lineOf } from '@core/geometry';
+import type { Route } from '@core/model';
+import { usePalette } from '@shared/design';
+
+import { MapSource } from './MapSource';
+import { useGeoJson } from '../hooks/useGeoJson';
+import { useSteadyList } from '../hooks/useSteadyList';
+import { lineLayers, otherRouteLayers, routeHeadLayers, routeLayers } from '../services/appLayers.style';
+import type { MapLine } from '../types';
+import { NOTHING, pathsGeoJson, routeGeoJson, routeHeadAt } from '../utils/geoJson.utils';
+
+export interface RouteLinesProps {
+  route?: Route | null;
+  isRiding?: boolean;
+  /** Dims the route up to here. */
+  progressM?: number;
+  /** Muted, under the route. */
+  otherRoutes?: readonly Route[];
+  onPressRoute?: (id: string) => void;
+  /** Over the route. */
+  lines?: readonly MapLine[];
+}
+
+/** Every source is always there, in this order, so that the layers stack the same whatever arrives first. */
+export function RouteLines({
+  route,
+  isRiding = false,
+  progressM,
+  otherRoutes = [],
+  onPressRoute,
+  lines = [],
+}: RouteLinesProps): ReactElement {
+  const palette = usePalette();
+  const isCut = progressM !== undefined;
+  const shown = useSteadyList(route ? [route] : [], (one, other) => one.points === other.points).at(0);
+  const others = useSteadyList(
+    otherRoutes,
+    (one, other) => one.id === other.id && one.points === other.points,
+  );
+  const extras = useSteadyList(
+    lines,
+    (one, other) => one.color === other.color && one.path.points === other.path.points,
+  );
+
+  const routeData = useGeoJson(
+    useMemo(() => (shown ? () => routeGeoJson(shown, isCut) : null), [shown, isCut]),
+  );
+  const othersData = useGeoJson(
+    useMemo(() => {
+      const paths = others.map((path) => ({ path, properties: { id: path.id } }));
+      return paths.length ? () => pathsGeoJson(paths) : null;
+    }, [others]),
+  );
+  const extrasData = useGeoJson(
+    useMemo(() => {
+      const paths = extras.map(({ id, path, color }) => ({
+        path,
+        properties: { id, color: palette[color] },
+      }));
+      return paths.length ? () => pathsGeoJson(paths) : null;
+    }, [extras, palette]),
+  );
+
+  const head = useMemo(
+    () => (shown && progressM !== undefined ? routeHeadAt(lineOf(shown), progressM) : null),
+    [shown, progressM],
+  );
+  const firstBrightPiece = head?.firstBrightPiece ?? 0;
+  const ownLayers = useMemo(
+    () => routeLayers(palette, isRiding, firstBrightPiece),
+    [palette, isRiding, firstBrightPiece],
+  );
+  const layers = useMemo(
+    () => ({
+      others: otherRouteLayers(palette),
+      head: routeHeadLayers(palette, isRiding),
+      extras: lineLayers(isRiding),
+    }),
+    [palette, isRiding],
+  );
+
+  return (
+    <>
+      <MapSource id="other-routes" geoJson={othersData} layers={layers.others} onPress={onPressRoute} />
+      <MapSource id="route" geoJson={routeData} layers={ownLayers} />
+      <MapSource id="route-head" geoJson={head?.geoJson ?? NOTHING} layers={layers.head} />
+      <MapSource id="lines" geoJson={extrasData} layers={layers.extras} />
+    </>
+  );
+}
