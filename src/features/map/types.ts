@@ -1,4 +1,8 @@
-import type { FilterSpecification, LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
+import type {
+  FilterSpecification,
+  LayerSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Bounds, LatLon, Path } from '@core/model';

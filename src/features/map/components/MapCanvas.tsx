@@ -10,6 +10,7 @@ import {
 
 import { distanceBetween } from '@core/geometry';
 import type { LatLon, Waypoint } from '@core/model';
+import { demoBackdrop } from '@shared/demo';
 import { darkMapColors, lightMapColors, useIsDark } from '@shared/design';
 
 import { Landmarks } from './Landmarks';
@@ -71,6 +72,8 @@ export function MapCanvas({
   const address = useTileAddress((tiles) => tiles.address);
   const mapStyle = useMemo(() => baseMapStyle(address, colors), [address, colors]);
   const backdrop = useMemo(() => backdropLayers(colors), [colors]);
+  const isDemo = route?.source === 'demo';
+  const backdropData = useMemo(() => (isDemo ? JSON.stringify(demoBackdrop) : NOTHING), [isDemo]);
   const routePins = useMemo(() => (route ? routePinsOf(route) : []), [route]);
 
   const window = useWindowDimensions();
@@ -110,7 +113,7 @@ export function MapCanvas({
         }}
         onSettle={handleSettle}
       >
-        <MapSource id="backdrop" geoJson={NOTHING} layers={backdrop} />
+        <MapSource id="backdrop" geoJson={backdropData} layers={backdrop} />
         <RouteLines {...lines} />
         <Landmarks
           waypoints={route?.waypoints}

@@ -1,4 +1,3 @@
-
 import type { MapColors, Palette } from '@shared/design';
 
 import { BELOW_BASE_MAP, BELOW_LABELS, byZoom, ROUND } from './baseMap.style';
