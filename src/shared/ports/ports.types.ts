@@ -19,6 +19,8 @@ export interface RouteOptions {
   headingDeg?: number;
   /** The middle points only shape a loop: they are no stops, and spurs to them are cut. */
   isLoop?: boolean;
+  /** Called before each request, repeats included. It may throw to end the attempt. */
+  onRequest?: () => void;
   /** Hears of each route as it arrives. */
   onRoute?: (route: Route) => void;
 }
