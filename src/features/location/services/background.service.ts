@@ -12,16 +12,6 @@ const TASK = 'ride-fixes';
 
 let staleT = -Infinity;
 
-const appInFront = (): Promise<void> =>
-  new Promise((resolve) => {
-    if (AppState.currentState === 'active') return resolve();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      subscription.remove();
-      resolve();
-    });
-  });
-
 export function defineBackgroundTask(onFixes: (fixes: Fix[]) => Promise<void>): void {
   // iOS also calls with passing errors, which carry no data and need no answer.
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
@@ -35,10 +25,7 @@ export const isWokenByTask = async (): Promise<boolean> =>
 
 export async function askForAlways(): Promise<boolean> {
   const { granted, canAskAgain } = await Location.getBackgroundPermissionsAsync();
-  const isGranted = granted || (canAskAgain && (await Location.requestBackgroundPermissionsAsync()).granted);
-  // Android asks in its own settings, and refuses to start the service until the app is back.
-  if (isGranted) await appInFront();
-  return isGranted;
+  return granted || (canAskAgain && (await Location.requestBackgroundPermissionsAsync()).granted);
 }
 
 export async function stopBackgroundFixes(): Promise<void> {

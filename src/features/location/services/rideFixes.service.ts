@@ -1,4 +1,7 @@
+import PQueue from 'p-queue';
+
 import type { Fix } from '@core/model';
+import { appInFront, isInFront } from '@shared/lifecycle';
 
 import { askForLocation } from '../store/whereaboutsStore';
 import type { FixReach } from '../types';
@@ -19,23 +22,34 @@ let newestT = -Infinity;
 let stopWatching: (() => void) | null = null;
 /** Changes with every begin and end, so that a begin still waiting on a prompt can tell it is outdated. */
 let round = 0;
-let lastSwitch: Promise<unknown> = Promise.resolve();
-
 /** A stop must not overtake the start before it, or the task would outlive the ride. */
-function switchTask(change: () => Promise<void>): Promise<boolean> {
-  const succeeded = lastSwitch.then(change).then(
+const switches = new PQueue({ concurrency: 1 });
+const observers = new Set<() => void>();
+
+const switchTask = (change: () => Promise<void>): Promise<boolean> =>
+  switches.add(change).then(
     () => true,
     () => false,
   );
-  lastSwitch = succeeded;
-  return succeeded;
+
+/** Android refuses to start the service from behind a prompt or its settings, where it asks for "always". */
+async function startOnceInFront(ownRound: number): Promise<boolean> {
+  await appInFront();
+  if (ownRound !== round) return false;
+  return (await switchTask(startBackgroundFixes)) || (!isInFront() && startOnceInFront(ownRound));
 }
 
 async function deliver(batch: Fix[]): Promise<void> {
   const fixes = fixesAfter(batch, newestT);
   if (fixes.length === 0) return;
   newestT = fixes[fixes.length - 1].t;
+  observers.forEach((observer) => observer());
   await handleFixes(fixes);
+}
+
+/** A heartbeat that goes on while Android has frozen the timers. */
+export function onEveryRideFix(observer: () => void): void {
+  observers.add(observer);
 }
 
 /** Call at launch, outside React: the system unregisters a task that it finds undefined. */
@@ -59,7 +73,8 @@ export async function beginRideFixes(): Promise<FixReach> {
   const isGranted = (await askForLocation()) === 'granted';
   const isAlways = isGranted && own === round && (await askForAlways().catch(() => false));
   if (own !== round) return 'none';
-  const isStarted = (await switchTask(isAlways ? startBackgroundFixes : stopBackgroundFixes)) && isAlways;
+  if (!isAlways) await switchTask(stopBackgroundFixes);
+  const isStarted = isAlways && (await startOnceInFront(own));
   if (own !== round) return 'none';
   stopWatching?.();
   stopWatching = isStarted ? null : watchFixes((fix) => void deliver([fix]));

@@ -1,0 +1,2 @@
+export { phoneHaptics } from './haptics.service';
+export { createVoice } from './voice.service';
