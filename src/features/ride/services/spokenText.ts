@@ -3,7 +3,7 @@ import type { Instruction, Units } from '@core/model';
 import { METRES_PER_FOOT, METRES_PER_MILE, numberText, t } from '@shared/i18n';
 
 const NOW_WITHIN_M = 15;
-const NAMED_EXITS = [1, 2, 3, 4, 5, 6] as const;
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
 const SIDES = ['ahead', 'right', 'behind', 'left'] as const;
 const COMPASS = ['north', 'east', 'south', 'west'] as const;
 
@@ -15,7 +15,7 @@ function manoeuvre({ type, side, exit, isBend }: Instruction): string {
     return t(side ? `guidance.turn.${type}_${side}` : 'guidance.turn.straight');
   }
   if (type !== 'roundabout' || !exit) return t(`guidance.turn.${type}`);
-  const nth = NAMED_EXITS.find((named) => named === exit);
+  const nth = ORDINALS.at(exit - 1);
   return nth
     ? t('guidance.turn.exit', { nth: t(`guidance.nth.${nth}`) })
     : t('guidance.turn.exitNumber', { number: exit });
