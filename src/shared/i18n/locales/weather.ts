@@ -1,3 +1,35 @@
-export const en = {};
+export const en = {
+  title: 'Weather',
+  aheadTitle: 'Weather ahead',
+  loading: 'Getting the forecast',
+  unavailable: 'Weather unavailable',
+  offline: 'Weather unavailable. You are offline.',
+  credit: 'Weather data by Open-Meteo.com',
+  stretch: 'The forecast covers the next {{distance}}.',
+  start: 'Start',
+  here: 'Here',
+  end: 'End',
+  ahead: '{{distance}} ahead',
+  percent: '{{percent}}\u00a0%',
+  rain: 'Rain {{risk}}',
+  unknown: '–',
+  wind: { head: 'Headwind', cross: 'Crosswind', tail: 'Tailwind', unknown: 'Wind' },
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  title: 'Wetter',
+  aheadTitle: 'Wetter auf der Strecke',
+  loading: 'Vorhersage wird geladen',
+  unavailable: 'Wetter nicht verfügbar',
+  offline: 'Wetter nicht verfügbar. Du bist offline.',
+  credit: 'Wetterdaten von Open-Meteo.com',
+  stretch: 'Die Vorhersage gilt für die nächsten {{distance}}.',
+  start: 'Start',
+  here: 'Hier',
+  end: 'Ziel',
+  ahead: 'In {{distance}}',
+  percent: '{{percent}}\u00a0%',
+  rain: 'Regen {{risk}}',
+  unknown: '–',
+  wind: { head: 'Gegenwind', cross: 'Seitenwind', tail: 'Rückenwind', unknown: 'Wind' },
+};

@@ -1,0 +1,8 @@
+export { MedalList } from './components/MedalList';
+export { PlacesSheet } from './components/PlacesSheet';
+export { PlaceStorageRow } from './components/PlaceStorageRow';
+export { medalText } from './config/categoryLooks';
+export { usePlacePins } from './hooks/usePlacePins';
+export { localPlaces } from './services/localPlaces.service';
+export { createMedalWatch, type MedalWatch } from './services/medalWatch.service';
+export { createOverpassPlaces } from './services/overpassPlaces.service';

@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+import { POI_CATEGORIES, type PoiCategory } from '@core/model';
+
+interface PlaceChoice {
+  /** In the order of `POI_CATEGORIES`. */
+  categories: readonly PoiCategory[];
+  /** Where the rider last asked for places. Until then the map shows none. */
+  askedAt: { routeId: string; progressM: number } | null;
+}
+
+export const usePlaceChoice = create<PlaceChoice>(() => ({ categories: ['water'], askedAt: null }));
+
+export const toggleCategory = (toggled: PoiCategory): void =>
+  usePlaceChoice.setState(({ categories }) => ({
+    categories: POI_CATEGORIES.filter((one) => categories.includes(one) !== (one === toggled)),
+  }));

@@ -1,0 +1,6 @@
+export { WeatherAheadSheet } from './components/WeatherAheadSheet';
+export { WeatherStrip } from './components/WeatherStrip';
+export { useRouteWeather } from './hooks/useRouteWeather';
+export { localWeather } from './services/localWeather.service';
+export { createOpenMeteo } from './services/openMeteo.service';
+export { windLines } from './utils/windLines.utils';
