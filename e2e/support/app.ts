@@ -88,9 +88,12 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  app: async ({ page, context }, run) => {
+  /** Set with `test.use` to get the app of `npm run start:local`. */
+  usesLocalServices: [false, { option: true }],
+
+  app: async ({ page, context, usesLocalServices }, run) => {
     const standIn = await startStandIn();
-    const site = await serveBuild(standIn.origin);
+    const site = await serveBuild(standIn.origin, usesLocalServices);
     const app = await openApp(page, context, standIn, site.origin);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));

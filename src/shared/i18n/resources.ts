@@ -3,7 +3,6 @@ import * as discover from './locales/discover';
 import * as elevation from './locales/elevation';
 import * as gpx from './locales/gpx';
 import * as guidance from './locales/guidance';
-import * as health from './locales/health';
 import * as history from './locales/history';
 import * as home from './locales/home';
 import * as library from './locales/library';
@@ -28,7 +27,6 @@ const areas = {
   elevation,
   gpx,
   guidance,
-  health,
   history,
   home,
   library,
