@@ -1,0 +1,3 @@
+export { isNearDuplicate } from './overlap';
+export { cutSpurs } from './spurs';
+export { hintAt, type HintedLine } from './hints';

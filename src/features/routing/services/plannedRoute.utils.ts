@@ -1,0 +1,86 @@
+import { distanceBetween, type Line, measure, passesNear } from '@core/geometry';
+import { finish, type Job } from '@core/job';
+import { Problem, type Route, type RoutePoint, type RouteStamp } from '@core/model';
+import { cutSpurs, type HintedLine, isNearDuplicate } from '@core/planning';
+import { assembleRoute } from '@core/route';
+import { instructionsFromHints } from '@core/turns';
+import { t } from '@shared/i18n';
+import type { RouteOptions } from '@shared/ports';
+import { runInSlices } from '@shared/utils';
+
+/** A lake's or a village's centre may lie this far from a way. Beyond it, the route leads elsewhere. */
+const MAX_SNAP_M = 500;
+
+export interface RouteRequest {
+  /** Without them, the ends of the line are the start and the destination. */
+  points?: RoutePoint[];
+  profile: string;
+  stamp: RouteStamp;
+  isLoop?: boolean;
+}
+
+/** A call that waits for a single route is a rider's on the road; planning listens to several. */
+export const isPlanning = ({ onRoute, isLoop }: RouteOptions): boolean => Boolean(onRoute ?? isLoop);
+
+/** Slices need timers, which Android stops during a ride in the background. */
+export const runFor = async <Result>(options: RouteOptions, job: Job<Result>): Promise<Result> =>
+  isPlanning(options) ? runInSlices(job, options) : finish(job);
+
+/** BRouter silently moves a point up to 60 km, to the nearest way that it knows. */
+function checkReached(line: Line, vias: RoutePoint[]): void {
+  if (distanceBetween(vias[0], line.points[0]) > MAX_SNAP_M) throw new Problem('routing.startNotMapped');
+  const missed = vias.slice(1, -1).findIndex((stop) => passesNear(line, stop, MAX_SNAP_M).length === 0);
+  if (distanceBetween(vias[vias.length - 1], line.points[line.points.length - 1]) > MAX_SNAP_M) {
+    throw new Problem('routing.destinationNotMapped');
+  }
+  if (missed >= 0 && line.lengthM > 0) throw new Problem('routing.stopNotMapped', { number: missed + 1 });
+}
+
+function viasOf({ points: line }: HintedLine, { points, isLoop }: RouteRequest): RoutePoint[] {
+  if (points) return isLoop ? [points[0], points[points.length - 1]] : points;
+  const [first, last] = [line[0], line[line.length - 1]];
+  return [
+    { lat: first.lat, lon: first.lon, label: '', kind: 'start' },
+    { lat: last.lat, lon: last.lon, label: '', kind: 'destination' },
+  ];
+}
+
+export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Route> {
+  const { profile, stamp, isLoop } = request;
+  const { points, hints } = isLoop ? yield* cutSpurs(routed) : routed;
+  const line = yield* measure({ points, gaps: [] });
+  const vias = viasOf(routed, request);
+  checkReached(line, vias);
+  if (line.lengthM === 0) throw new Problem(isLoop ? 'routing.noLoop' : 'routing.samePoint');
+  const place = vias[vias.length - 1].label;
+  return yield* assembleRoute({
+    ...stamp,
+    name: place ? t('routing.nameTo', { place }) : t('routing.unnamed'),
+    source: isLoop ? 'roundtrip' : 'planned',
+    profile,
+    points,
+    vias,
+    instructions: instructionsFromHints(line, hints, vias.slice(1, -1)),
+    cueSource: 'router',
+  });
+}
+
+/** Asks for one alternative after another. Once there is a route, a failure only ends the search. */
+export async function distinctRoutes(
+  count: number,
+  options: RouteOptions,
+  alternative: (index: number) => Promise<Route>,
+): Promise<Route[]> {
+  const routes: Route[] = [];
+  try {
+    for (let index = 0; index < count; index++) {
+      const route = await alternative(index);
+      if (await runFor(options, isNearDuplicate(route, routes))) continue;
+      routes.push(route);
+      options.onRoute?.(route);
+    }
+  } catch (error) {
+    if (routes.length === 0 || options.signal?.aborted) throw error;
+  }
+  return routes;
+}
