@@ -1,3 +1,7 @@
-export { isNearDuplicate } from './overlap';
-export { cutSpurs } from './spurs';
+export { coordinatesText, readCoordinates } from './coordinates';
 export { hintAt, type HintedLine } from './hints';
+export { isNearDuplicate } from './overlap';
+export { findRoundTrips, headingOfLoop } from './roundTrips';
+export { linkIn, type LinkPlace, readRouteLink } from './routeLinks';
+export { asRoutePoints, kindAt, loopPoints } from './routePoints';
+export { cutSpurs } from './spurs';

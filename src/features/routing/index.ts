@@ -1,8 +1,11 @@
 export { createBRouter } from './services/brouter.service';
 export { localRouter } from './services/localRouter.service';
 export { missingProfileText } from './services/profile.utils';
+export { findVariants, planningFailure } from './services/variants.service';
 export {
+  clearOffer,
   offerRoute,
+  offerSearch,
   selectOfferedRoute,
   selectVariant,
   stopSearching,

@@ -45,7 +45,7 @@ export function createBRouter(url: string): Router {
 
   /** A full server kills its oldest request, so planning takes turns. A rider on the road never waits. */
   function sendInTurn(query: Query, options: RouteOptions): Promise<HttpReply<string>> {
-    // ONREQ
+    options.onRequest?.();
     const request = { url: withQuery(url, query), timeoutS: ROUTING.timeoutS, signal: options.signal };
     const reply = isPlanning(options) ? latest.then(() => requestText(request)) : requestText(request);
     latest = reply.catch(() => undefined);

@@ -50,7 +50,7 @@ export const localRouter: Router = {
   route: (points, profile, alternatives, options = {}) =>
     distinctRoutes(Math.min(alternatives, SWINGS.length), options, async (index) => {
       if (points.length < 2) throw new Problem('routing.tooFewPoints');
-      // ONREQ
+      options.onRequest?.();
       const request = { points, profile, stamp: newStamp(), isLoop: options.isLoop };
       const route = await runFor(options, routeAlong(lineThrough(points, SWINGS[index]), request));
       return { ...route, name: t('routing.localName', { name: route.name }) };

@@ -1,7 +1,7 @@
 import { distanceBetween, type Line, measure, passesNear } from '@core/geometry';
 import { finish, type Job } from '@core/job';
 import { Problem, type Route, type RoutePoint, type RouteStamp } from '@core/model';
-import { cutSpurs, type HintedLine, isNearDuplicate } from '@core/planning';
+import { cutSpurs, headingOfLoop, type HintedLine, isNearDuplicate } from '@core/planning';
 import { assembleRoute } from '@core/route';
 import { instructionsFromHints } from '@core/turns';
 import { t } from '@shared/i18n';
@@ -10,6 +10,8 @@ import { runInSlices } from '@shared/utils';
 
 /** A lake's or a village's centre may lie this far from a way. Beyond it, the route leads elsewhere. */
 const MAX_SNAP_M = 500;
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export interface RouteRequest {
   /** Without them, the ends of the line are the start and the destination. */
@@ -45,6 +47,14 @@ function viasOf({ points: line }: HintedLine, { points, isLoop }: RouteRequest):
   ];
 }
 
+const tripName = ({ label }: RoutePoint): string =>
+  label ? t('routing.nameTo', { place: label }) : t('routing.unnamed');
+
+function loopName(line: Line): string {
+  const heading = COMPASS[Math.round(headingOfLoop(line) / 45) % COMPASS.length];
+  return t('routing.loopName', { direction: t(`routing.direction.${heading}`) });
+}
+
 export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Route> {
   const { profile, stamp, isLoop } = request;
   const { points, hints } = isLoop ? yield* cutSpurs(routed) : routed;
@@ -52,10 +62,9 @@ export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Rout
   const vias = viasOf(routed, request);
   checkReached(line, vias);
   if (line.lengthM === 0) throw new Problem(isLoop ? 'routing.noLoop' : 'routing.samePoint');
-  const place = vias[vias.length - 1].label;
   return yield* assembleRoute({
     ...stamp,
-    name: place ? t('routing.nameTo', { place }) : t('routing.unnamed'),
+    name: isLoop ? loopName(line) : tripName(vias[vias.length - 1]),
     source: isLoop ? 'roundtrip' : 'planned',
     profile,
     points,

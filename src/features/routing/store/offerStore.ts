@@ -34,10 +34,14 @@ export function stopSearching(): void {
   useOffer.setState({ isSearching: false });
 }
 
-export function offerRoute(route: Route): void {
+function replaceOffer(variants: Variant[]): void {
   stopSearching();
-  useOffer.setState({ ...SETTLED, variants: [{ key: 'A', route }] });
+  useOffer.setState({ ...SETTLED, variants });
 }
+
+export const offerRoute = (route: Route): void => replaceOffer([{ key: 'A', route }]);
+
+export const clearOffer = (): void => replaceOffer([]);
 
 export function updateOffered(route: Route): void {
   useOffer.setState(({ variants }) => ({

@@ -1,3 +1,68 @@
-export const en = {};
+export const en = {
+  title: 'Planner',
+  start: 'Start',
+  stop: 'Stop {{number}}',
+  destination: 'Destination',
+  here: 'Current location',
+  choosePlace: 'Choose a place',
+  lookUp: 'Search for “{{query}}”',
+  searchLabel: 'Address or coordinates',
+  onMap: 'Choose on map',
+  tapMap: 'Tap the map to drop a pin.',
+  usePin: 'Use this pin',
+  pinLabel: 'Pin {{position}}',
+  addStop: 'Add stop',
+  move: { up: 'Move {{label}} up', down: 'Move {{label}} down' },
+  remove: 'Remove {{label}}',
+  swap: 'Swap start and destination',
+  clear: 'Clear plan',
+  roundTrip: 'Round trip',
+  profile: 'Profile',
+  moreProfiles: 'More profiles',
+  fewerProfiles: 'Fewer profiles',
+  calculate: 'Calculate',
+  offline: 'You are offline. Planning needs a connection.',
+  link: {
+    unknown:
+      'This link cannot be read. Links from BRouter-Web, bikerouter and openstreetmap.org work, as do geo: links. From other sites, export a GPX file and import it.',
+    empty: 'This link holds no route or marked place. Plan the route on that site, then copy the link again.',
+    broken: 'This link has coordinates that cannot be read. It may have been cut off; copy it again.',
+    tooMany: 'This link is too long: a plan takes up to {{limit}} points. Import the route as a GPX file.',
+  },
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  title: 'Planer',
+  start: 'Start',
+  stop: 'Stopp {{number}}',
+  destination: 'Ziel',
+  here: 'Aktueller Standort',
+  choosePlace: 'Ort wählen',
+  lookUp: 'Nach „{{query}}“ suchen',
+  searchLabel: 'Adresse oder Koordinaten',
+  onMap: 'Auf der Karte wählen',
+  tapMap: 'Tippe auf die Karte, um einen Punkt zu setzen.',
+  usePin: 'Punkt übernehmen',
+  pinLabel: 'Punkt {{position}}',
+  addStop: 'Stopp hinzufügen',
+  move: { up: '{{label}} nach oben', down: '{{label}} nach unten' },
+  remove: '{{label}} entfernen',
+  swap: 'Start und Ziel tauschen',
+  clear: 'Planung leeren',
+  roundTrip: 'Rundtour',
+  profile: 'Profil',
+  moreProfiles: 'Weitere Profile',
+  fewerProfiles: 'Weniger Profile',
+  calculate: 'Berechnen',
+  offline: 'Du bist offline. Zum Planen brauchst du Internet.',
+  link: {
+    unknown:
+      'Dieser Link ist nicht lesbar. Es gehen Links von BRouter-Web, bikerouter und openstreetmap.org sowie geo:-Links. Exportiere auf anderen Seiten eine GPX-Datei und importiere sie.',
+    empty:
+      'Dieser Link enthält keine Route und keinen markierten Ort. Plane die Route dort und kopiere den Link erneut.',
+    broken:
+      'Die Koordinaten in diesem Link sind nicht lesbar. Vielleicht ist er abgeschnitten; kopiere ihn erneut.',
+    tooMany:
+      'Dieser Link ist zu lang: Eine Planung fasst bis zu {{limit}} Punkte. Importiere die Route als GPX-Datei.',
+  },
+};
