@@ -15,8 +15,7 @@ const TEND_EVERY_MS = 1000;
 interface Utterance {
   text: string;
   askedAt: number;
-  overdueAt?: number;
-  hasStarted?: boolean;
+  spokenAt?: number;
 }
 
 export interface PhoneVoice extends Voice {
@@ -29,6 +28,8 @@ export function createVoice(): PhoneVoice {
   let waiting: Utterance[] = [];
   let current: Utterance | undefined;
   let isMusicBack = true;
+  /** Until its first word, Android's engine is loading and claims to be idle. */
+  let isEngineReady = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   // Native calls run one after another, or a late "restore" would silence the next cue.
@@ -49,12 +50,12 @@ export function createVoice(): PhoneVoice {
     if (!(await duckMusic())) return finish(utterance);
     if (utterance !== current) return;
     const onEnd = (): void => finish(utterance);
-    utterance.overdueAt = Date.now() + STARTS_WITHIN_MS + utterance.text.length * MS_PER_CHARACTER;
+    utterance.spokenAt = Date.now();
     tendSoon();
     Speech.speak(utterance.text, {
       // Android reads the whole string as a language, so "de-DE" would find no voice.
       language: language(),
-      onStart: () => void (utterance.hasStarted = true),
+      onStart: () => void (isEngineReady = true),
       onDone: onEnd,
       onStopped: onEnd,
       onError: onEnd,
@@ -78,8 +79,16 @@ export function createVoice(): PhoneVoice {
   }
 
   function cutOff(): void {
-    if (current) inTurn(Speech.stop);
+    const wasSpeaking = current !== undefined;
+    current = undefined;
+    if (wasSpeaking) inTurn(Speech.stop);
     advance();
+  }
+
+  async function isOver({ text, spokenAt = Infinity }: Utterance): Promise<boolean> {
+    const ageMs = Date.now() - spokenAt;
+    if (ageMs > STARTS_WITHIN_MS + text.length * MS_PER_CHARACTER) return true;
+    return isEngineReady && ageMs >= TEND_EVERY_MS && !(await Speech.isSpeakingAsync());
   }
 
   function tend(): void {
@@ -87,8 +96,7 @@ export function createVoice(): PhoneVoice {
     if (!utterance) return inTurn(letMusicBack);
     tendSoon();
     inTurn(async () => {
-      const isOver = utterance.hasStarted && !(await Speech.isSpeakingAsync().catch(() => true));
-      if (utterance === current && (isOver || Date.now() > (utterance.overdueAt ?? Infinity))) cutOff();
+      if ((await isOver(utterance)) && utterance === current) cutOff();
     });
   }
 
