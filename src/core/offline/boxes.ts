@@ -10,6 +10,9 @@ import {
 import { finish, type Job } from '@core/job';
 import { type Bounds, type LatLon, OFFLINE_PACK, type Path } from '@core/model';
 
+/** Far more than the size limit ever reaches; it bounds the work on a line that jumps about the earth. */
+const MAX_BOXES = 5000;
+
 export interface PackBox {
   bounds: Bounds;
   /** With this box and those before it, the map reaches so far along the route. */
@@ -40,6 +43,7 @@ function* chainAlong(line: Line): Job<PackBox[]> {
       boundsAround(points).forEach((bounds, side, { length }) =>
         boxes.push({ bounds, reachM: cutAt(side === length - 1 ? box + 1 : box) }),
       );
+      if (boxes.length >= MAX_BOXES) return boxes;
       yield;
     }
     first = end;
@@ -63,7 +67,7 @@ export function* boxesAlong(path: Path): Job<PackBox[]> {
     (north - south) * METRES_PER_DEG,
   );
   const isSmall = spanM - 2 * OFFLINE_PACK.marginM < OFFLINE_PACK.singleBoxUnderM;
-  return isSmall ? [{ bounds: all, reachM: line.lengthM }] : chain;
+  return isSmall ? [{ bounds: all, reachM: chain[chain.length - 1].reachM }] : chain;
 }
 
 export const packBoxesOf = (path: Path): Bounds[] => finish(boxesAlong(path)).map(({ bounds }) => bounds);

@@ -1,1 +1,4 @@
-export * from './boxes';
+export { packBoxesOf } from './boxes';
+export * from './pack';
+export * from './plan';
+export * from './watchdog';

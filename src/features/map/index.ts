@@ -1,6 +1,7 @@
 export { MapCanvas } from './components/MapCanvas';
 export { LABEL_FONT } from './services/baseMap.style';
-export { readMapFile } from './services/mapFile.service';
-export { fetchTileAddress, type TileAddress, tileUrlOf } from './services/tileAddress.service';
+export { BROWSING_CACHE, keepInCache } from './services/browserCache';
+export { requestMapFile } from './services/mapRequest.service';
+export { OPENMAPTILES_MAX_ZOOM, type TileAddress, tileUrlOf } from './services/tileAddress.service';
 export { adoptTileAddress, fetchTile, recallTileAddress, useTileAddress } from './store/tileAddressStore';
 export type { MapCamera, MapLine, MapPadding, MapPin, MapRider, MapView } from './types';

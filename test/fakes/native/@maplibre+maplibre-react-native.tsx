@@ -1,6 +1,8 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
+export { OfflineManager, TransformRequestManager } from '../offlineManager';
+
 /** Every stop that a camera was given. */
 export const cameraStops = [];
 

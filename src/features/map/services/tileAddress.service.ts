@@ -5,7 +5,7 @@ import { Problem } from '@core/model';
 import { requestJson } from '@shared/api';
 
 const TIMEOUT_S = 15;
-const OPENMAPTILES_MAX_ZOOM = 14;
+export const OPENMAPTILES_MAX_ZOOM = 14;
 
 export const tileAddressSchema = z.object({
   styleUrl: z.string(),

@@ -1,0 +1,68 @@
+import { isActive } from '@core/offline';
+import { adoptTileAddress, recallTileAddress, useTileAddress } from '@features/map';
+import { usesLocalServices } from '@shared/config';
+import { useConnection } from '@shared/network';
+import { savedRoutes } from '@shared/storage';
+
+import { cancelDownload, checkedOnDevice, inTurn, pinnedAddress } from './packDownload.service';
+import { packDriver } from './packDriver';
+import { allPacks, forgetPack, keepPack, loadPacks, packOf } from '../store/packsStore';
+
+const RETRY_ADDRESS_MS = 30_000;
+
+/** Overlapping packs stay whole. */
+export async function removePack(routeId: string): Promise<void> {
+  await cancelDownload(routeId);
+  // The record goes first: tiles without one are swept at launch, while the reverse would promise a map.
+  await forgetPack(routeId);
+  await packDriver.remove(routeId);
+}
+
+export async function removeAllPacks(): Promise<void> {
+  const routeIds = allPacks().map(({ routeId }) => routeId);
+  await Promise.all(routeIds.map(cancelDownload));
+  for (const routeId of routeIds) await removePack(routeId);
+  // The phone only moves a deleted pack's tiles into its browsing cache.
+  await packDriver.clearBrowsingCache();
+}
+
+/** Makes the pack say no more than the device holds. */
+export async function checkPack(routeId: string): Promise<void> {
+  const pack = packOf(routeId);
+  if (!pack || isActive(pack)) return;
+  const checked = await checkedOnDevice(pack);
+  if (checked !== pack && packOf(routeId) === pack) await keepPack(checked);
+}
+
+/** Removes what belongs to no saved route, as when the app was closed in the middle of a deletion. */
+async function sweep(): Promise<void> {
+  const { summaries, unreadableIds } = await savedRoutes.list();
+  const saved = new Set([...summaries.map(({ id }) => id), ...unreadableIds]);
+  for (const pack of allPacks())
+    if (!saved.has(pack.routeId) && !isActive(pack)) await forgetPack(pack.routeId);
+  for (const routeId of await packDriver.routeIds()) if (!packOf(routeId)) await packDriver.remove(routeId);
+}
+
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+/** Follows the service to its present address, unless downloads depend on the old one. */
+function refreshAddress(): void {
+  clearTimeout(retry);
+  inTurn(async () => {
+    if (useConnection.getState().isOnline && !pinnedAddress()) await adoptTileAddress();
+  }).catch(() => {
+    // The remembered address goes on working; only a map that has none needs another try.
+    if (!useTileAddress.getState().address) retry = setTimeout(refreshAddress, RETRY_ADDRESS_MS);
+  });
+}
+
+export async function launchOfflineMaps(): Promise<void> {
+  if (usesLocalServices) return;
+  await inTurn(async () => {
+    await recallTileAddress();
+    await loadPacks();
+  });
+  refreshAddress();
+  useConnection.subscribe(({ isOnline }, before) => isOnline && !before.isOnline && refreshAddress());
+  await inTurn(sweep);
+}
