@@ -37,7 +37,7 @@ export interface GpxDocument {
   hasRootEnd: boolean;
 }
 
-const LONGEST_NAME = 200;
+export const LONGEST_NAME = 200;
 const LONGEST_DESCRIPTION = 4000;
 /** A longer point is parsed in full, which also checks how deeply it nests. */
 const LONGEST_PLAIN_POINT = 1500;

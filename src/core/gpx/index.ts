@@ -1,4 +1,4 @@
-export { checkGpxSize } from './document.parser';
+export { checkGpxSize, LONGEST_NAME } from './document.parser';
 export { readGpx, readGpxFixes } from './reader';
 export { type GpxImport, routeFromGpx } from './route';
 export { gpxFileName, writeRideGpx, writeRouteGpx } from './writer';

@@ -14,7 +14,7 @@ const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '
 
 /** XML has no way to write control characters or half of a surrogate pair. */
 const UNWRITABLE = /[^\t\n\r\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
-const NOT_FOR_FILE_NAMES = /[\0-\x1f\x7f-\x9f\\/:*?"<>|%#\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const NOT_FOR_FILE_NAMES = /[\0-\x1f\x7f-\x9f\\/:*?"<>|%#^`[\]{}\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const DEVICE_NAME = /^(?:con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 const writable = (text: string): string => text.replace(UNWRITABLE, '');

@@ -1,2 +1,3 @@
+export { RideFigures } from './components/RideFigures';
 export { HistoryScreen } from './screens/HistoryScreen';
 export { RideDetailScreen } from './screens/RideDetailScreen';

@@ -11,6 +11,7 @@ export const en = {
   entities: noTrack('It declares XML entities, which GPX does not use and the app does not read.'),
   tooDeep: noTrack('Its XML is nested more than {{depth}} levels deep.'),
   tooLarge: 'This file is too large. The limit is {{limit}} MB.',
+  unreadable: 'The file could not be opened. Save it on this device, then pick it with Import GPX.',
   noTimes: 'This file is not a recording: none of its points has a time.',
 };
 
@@ -27,5 +28,6 @@ export const de: typeof en = {
   entities: keinTrack('Sie deklariert XML-Entitäten, die GPX nicht braucht und die App nicht liest.'),
   tooDeep: keinTrack('Ihr XML ist mehr als {{depth}} Ebenen tief verschachtelt.'),
   tooLarge: 'Diese Datei ist zu groß. Die Grenze liegt bei {{limit}} MB.',
+  unreadable: 'Die Datei ließ sich nicht öffnen. Speichere sie auf diesem Gerät und importiere sie dann.',
   noTimes: 'Diese Datei ist keine Aufzeichnung: Keiner ihrer Punkte hat eine Uhrzeit.',
 };

@@ -1,0 +1,2 @@
+export { attempt } from './attempt';
+export { SavedList } from './SavedList';
