@@ -1,3 +1,4 @@
+import { createOverpassCycleRoutes, localCycleRoutes } from '@features/discover';
 import { createOverpassPlaces, localPlaces } from '@features/pois';
 import { createOpenMeteo, localWeather } from '@features/weather';
 import { serviceUrls, usesLocalServices } from '@shared/config';
@@ -6,10 +7,10 @@ import { providePorts } from '@shared/ports';
 
 export function launchPlaces(): void {
   if (usesLocalServices) {
-    providePorts({ pois: localPlaces, weather: localWeather });
+    providePorts({ pois: localPlaces, cycleRoutes: localCycleRoutes, weather: localWeather });
     return;
   }
   // One client for all that Overpass serves, so that its requests go in turn.
   const overpass = createOverpass(serviceUrls.overpass);
-  providePorts({ pois: createOverpassPlaces(overpass), weather: createOpenMeteo(serviceUrls.forecast) });
+  providePorts({ pois: createOverpassPlaces(overpass), cycleRoutes: createOverpassCycleRoutes(overpass), weather: createOpenMeteo(serviceUrls.forecast) });
 }

@@ -1,1 +1,3 @@
 export { DiscoverScreen } from './screens/DiscoverScreen';
+export { localCycleRoutes } from './services/localCycleRoutes.service';
+export { createOverpassCycleRoutes } from './services/overpassCycleRoutes.service';

@@ -1,1 +1,2 @@
 export * from './useLoad';
+export * from './useAndroidBack';

@@ -1,19 +1,9 @@
-import type { Bounds, LatLon } from '@core/model';
-
-export interface CycleRouteListing {
-  id: number;
-  name: string;
-  network: 'icn' | 'ncn' | 'rcn' | 'lcn' | null;
-  lengthM: number | null;
-}
-
-export interface CycleRouteWay {
-  id: number;
-  role: string;
-  points: LatLon[];
-}
+import type { CycleRouteListing, CycleRouteWay } from '@core/discover';
+import type { Bounds } from '@core/model';
 
 export interface CycleRouteSource {
+  /** The signed routes that touch an area. */
   list(bbox: Bounds, signal?: AbortSignal): Promise<CycleRouteListing[]>;
+  /** The ways of a route and of the routes that it is made of. */
   ways(id: number, signal?: AbortSignal): Promise<CycleRouteWay[]>;
 }

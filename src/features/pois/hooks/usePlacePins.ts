@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import type { LatLon, Route } from '@core/model';
+import type { Route } from '@core/model';
+import type { MapPin } from '@features/map';
 
 import { useCachedPlaces } from './useCachedPlaces';
 import { CATEGORY_LOOKS, placeText } from '../config/categoryLooks';
@@ -9,7 +10,7 @@ import { usePlaceChoice } from '../store/placeChoiceStore';
 /** The chosen places along a route, once the rider has asked for places. Never uses the network. */
 export function usePlacePins(
   route: Route | null | undefined,
-): (LatLon & { id: string; label: string } & (typeof CATEGORY_LOOKS)['water'])[] {
+): MapPin[] {
   const askedAt = usePlaceChoice((choice) => choice.askedAt);
   const fromM = askedAt && askedAt.routeId === route?.id ? askedAt.progressM : 0;
   const { listing } = useCachedPlaces(askedAt && route ? route : null, fromM);

@@ -1,19 +1,13 @@
 import { lineOf, runsOf, sliceLine } from '@core/geometry';
-import type { Path, Route } from '@core/model';
-import type { PaletteColor } from '@shared/design';
+import type { Route } from '@core/model';
+import type { MapLine } from '@features/map';
 
 import type { ForecastState } from '../hooks/useRouteWeather';
 
 export const WIND_COLORS = { head: 'headwind', tail: 'tailwind' } as const;
 
-interface WindLine {
-  id: string;
-  path: Path;
-  color: PaletteColor;
-}
-
 /** The head and tail shading, as lines for the map. */
-export function windLines(route: Route | null | undefined, { value }: ForecastState): WindLine[] {
+export function windLines(route: Route | null | undefined, { value }: ForecastState): MapLine[] {
   if (!route || !value) return [];
   return value.winds.flatMap(({ wind, fromM, toM }) =>
     runsOf(sliceLine(lineOf(route), fromM, toM)).map((points, run) => ({

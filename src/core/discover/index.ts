@@ -1,0 +1,4 @@
+export * from './course';
+export * from './listing';
+export * from './stage';
+export type { CycleRouteWay } from './wayGraph';

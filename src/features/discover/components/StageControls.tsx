@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { useMeasures } from '@features/preferences';
+import { Chip, Notice, Text, Wrap } from '@shared/components';
+import { StepSlider } from '@shared/components/StepSlider';
+import { t } from '@shared/i18n';
+
+import type { StageChoice } from '../hooks/useStageChoice';
+
+/** Less than this is a stub or a crossing, and not worth a notice. */
+const NOTICEABLE_M = 100;
+
+const stepFor = (courseM: number): number => (courseM > 100_000 ? 1000 : 100);
+
+interface StageControlsProps {
+  choice: StageChoice;
+}
+
+export function StageControls({ choice }: StageControlsProps): ReactElement {
+  const { distance } = useMeasures();
+  const { isWhole, isReversed, ends, courseM, leftOutM, stage } = choice;
+  const gaps = stage.path.gaps.length;
+  return (
+    <>
+      <Wrap>
+        <Chip label={t('discover.whole')} isSelected={isWhole} onPress={() => choice.setWhole(true)} />
+        <Chip label={t('discover.stage')} isSelected={!isWhole} onPress={() => choice.setWhole(false)} />
+        <Chip
+          role="checkbox"
+          icon="swap-horizontal"
+          label={t('discover.reverse')}
+          isSelected={isReversed}
+          onPress={choice.reverse}
+        />
+      </Wrap>
+      {isWhole ? null : (
+        <>
+          <Text variant="label" color="textMuted">
+            {t('discover.stageHint')}
+          </Text>
+          {(['fromM', 'toM'] as const).map((end) => (
+            <StepSlider
+              key={end}
+              label={t(`discover.${end}`)}
+              lessLabel={t('discover.earlier', { end: t(`discover.${end}`) })}
+              moreLabel={t('discover.later', { end: t(`discover.${end}`) })}
+              value={ends[end]}
+              min={0}
+              max={courseM}
+              step={stepFor(courseM)}
+              textOf={distance}
+              onChange={(atM) => choice.moveEnd(end, atM)}
+            />
+          ))}
+        </>
+      )}
+      {gaps > 0 ? <Notice tone="caution" text={t('discover.gaps', { gaps })} /> : null}
+      {stage.wrongWayM > NOTICEABLE_M ? (
+        <Notice tone="caution" text={t('discover.wrongWay', { distance: distance(stage.wrongWayM) })} />
+      ) : null}
+      {leftOutM > NOTICEABLE_M ? <Notice text={t('discover.leftOut', { distance: distance(leftOutM) })} /> : null}
+    </>
+  );
+}
