@@ -12,5 +12,9 @@ export function launchPlaces(): void {
   }
   // One client for all that Overpass serves, so that its requests go in turn.
   const overpass = createOverpass(serviceUrls.overpass);
-  providePorts({ pois: createOverpassPlaces(overpass), cycleRoutes: createOverpassCycleRoutes(overpass), weather: createOpenMeteo(serviceUrls.forecast) });
+  providePorts({
+    pois: createOverpassPlaces(overpass),
+    cycleRoutes: createOverpassCycleRoutes(overpass),
+    weather: createOpenMeteo(serviceUrls.forecast),
+  });
 }

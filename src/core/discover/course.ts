@@ -14,7 +14,8 @@ const MIN_COVERED_SHARE = 0.6;
 const MAX_PIECES = 300;
 
 /** Any other role, such as 'alternative', 'excursion' or 'approach', marks a side branch. */
-export const isMainRole = (role: string): boolean => ['', 'main', 'route', 'subroute', 'forward', 'backward'].includes(role);
+export const isMainRole = (role: string): boolean =>
+  ['', 'main', 'route', 'subroute', 'forward', 'backward'].includes(role);
 
 /** A cycle route in one direction. */
 export interface Course {
@@ -88,14 +89,18 @@ function* courseAlong(chain: Trail[]): Job<Course> {
     }
   }
   const line = yield* measure({ points, gaps });
-  return { line, wrongWay: wrongLinks.map(([first, last]) => ({ fromM: line.alongM[first], toM: line.alongM[last] })) };
+  return {
+    line,
+    wrongWay: wrongLinks.map(([first, last]) => ({ fromM: line.alongM[first], toM: line.alongM[last] })),
+  };
 }
 
 /** Whether the chain runs in the order in which the ways are listed, which for most routes is the signed one. */
 function followsListing(chain: Trail[], links: Link[]): boolean {
   const ranks = new Map(links.map((link, rank) => [link, rank]));
   const order = chain.flat().map((link) => ranks.get(link) ?? ranks.get(link.twin) ?? 0);
-  return order.reduce((sum, rank, index) => sum + Math.sign(rank - (order[index - 1] ?? rank)), 0) >= 0;
+  const rises = order.reduce((sum, rank, index) => sum + Math.sign(rank - (order[index - 1] ?? rank)), 0);
+  return rises === 0 ? ranks.has(chain[0][0]) : rises > 0;
 }
 
 export const wrongWayM = ({ wrongWay }: Course, fromM = 0, toM = Infinity): number =>

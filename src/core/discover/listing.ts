@@ -23,7 +23,8 @@ type Tags = Readonly<Record<string, string | undefined>>;
 
 /** The `distance` tag is free text, in kilometres unless it says otherwise. */
 function statedLengthM(text = ''): number {
-  const [, figure, unit] = /^\D*(\d+(?:[.,]\d+)?)\s*(mi|m\b)?/i.exec(text) ?? [];
+  const ungrouped = text.replace(/,(\d{3})\b/, '$1');
+  const [, figure, unit] = /^\D*(\d+(?:[.,]\d+)?)\s*(mi|m\b)?/i.exec(ungrouped) ?? [];
   const metresPerUnit = { mi: 1609.344, m: 1 }[unit?.toLowerCase()] ?? 1000;
   return Number(figure?.replace(',', '.')) * metresPerUnit;
 }
@@ -57,7 +58,8 @@ export const listRoutes = (relations: readonly { id: number; tags: Tags }[]): Cy
     .filter(({ tags }) => isSignedRoute(tags))
     .map(({ id, tags }) => listingOf(id, tags))
     .sort(
-      (a, b) => Number(!a.name) - Number(!b.name) || levelOf(a) - levelOf(b) || (b.lengthM ?? 0) - (a.lengthM ?? 0),
+      (a, b) =>
+        Number(!a.name) - Number(!b.name) || levelOf(a) - levelOf(b) || (b.lengthM ?? 0) - (a.lengthM ?? 0),
     );
 
 export const areaAround = (centre: LatLon, reachM: number): Bounds => padBounds(boundsOf([centre]), reachM);
@@ -66,5 +68,10 @@ export const areaAround = (centre: LatLon, reachM: number): Bounds => padBounds(
 export function searchableArea(centre: LatLon, view: Bounds): Bounds {
   const [west, south, east, north] = areaAround(centre, MAX_AREA_REACH_M);
   const [viewWest, viewEast] = view[0] < view[2] ? [view[0], view[2]] : [-180, 180];
-  return [Math.max(west, viewWest), Math.max(south, view[1]), Math.min(east, viewEast), Math.min(north, view[3])];
+  return [
+    Math.max(west, viewWest),
+    Math.max(south, view[1]),
+    Math.min(east, viewEast),
+    Math.min(north, view[3]),
+  ];
 }

@@ -27,7 +27,13 @@ export const wholeOf = ({ lengthM }: Line): StageEnds => ({ fromM: 0, toM: lengt
 /** On a loop, equal ends mean once round from there. */
 export function stageOf(course: Course, { fromM, toM }: StageEnds): CourseStage {
   const { line } = course;
-  const parts = fromM < toM ? [[fromM, toM]] : [[fromM, line.lengthM], [0, toM]];
+  const parts =
+    fromM < toM
+      ? [[fromM, toM]]
+      : [
+          [fromM, line.lengthM],
+          [0, toM],
+        ];
   const stage: CourseStage = { path: { points: [], gaps: [] }, lengthM: 0, wrongWayM: 0 };
   for (const [startM, endM] of parts.filter(([start, end]) => start < end)) {
     const { points, gaps } = sliceLine(line, startM, endM);

@@ -1,6 +1,14 @@
 import type { Job } from '@core/job';
 
-import { farthestTrail, type Junction, lengthOf, type Link, reachFrom, type Trail, turnedRound } from './wayGraph';
+import {
+  farthestTrail,
+  type Junction,
+  lengthOf,
+  type Link,
+  reachFrom,
+  type Trail,
+  turnedRound,
+} from './wayGraph';
 
 /** Less than this is a stub or a wrong turn in the data, not more of the route. */
 const WORTH_RIDING_M = 200;
@@ -15,9 +23,10 @@ const OTHER_CARRIAGEWAY = { times: 3, plusM: 1000 };
  * The shortest way between two far ends covers only half of a loop. This rides on over unused links, from the
  * trail's end or from a junction before it where that adds more than it cuts off.
  */
-function* extended(trail: Trail): Job<Trail> {
+function* extended(trail: Trail): Job<Trail | null> {
   const used = new Set(trail.flatMap((link) => [link, link.twin]));
   const isUnused = (link: Link): boolean => !used.has(link);
+  const ranks = new Map(trail.map((link, rank) => [link.from, rank]));
   const trailM = lengthOf(trail);
   let best = { gainM: WORTH_RIDING_M, kept: 0, onward: trail };
   let cutM = 0;
@@ -25,8 +34,12 @@ function* extended(trail: Trail): Job<Trail> {
     const junction = trail[kept - 1].to;
     if (!junction.exits.some(isUnused)) continue;
     const reach = yield* reachFrom(junction, isUnused);
-    const rejoined = trail.find((link) => link.from.exits.some(isUnused) && reach.trailTo(link.from));
-    const closing = (rejoined && reach.trailTo(rejoined.from)) ?? [];
+    // Closing the loop as early on the trail as possible beats ending at a stub beyond it.
+    const rejoinAt = reach.junctions.reduce(
+      (first, one) => Math.min(first, ranks.get(one) ?? first),
+      kept - 1,
+    );
+    const closing = reach.trailTo(trail[rejoinAt].from) ?? [];
     const farthest = farthestTrail(reach);
     const onward = lengthOf(closing) > lengthOf(farthest) / 2 ? closing : farthest;
     // One-way links beside the trail are its other carriageway, unless they are the other half of a loop.
@@ -34,7 +47,7 @@ function* extended(trail: Trail): Job<Trail> {
     const gainM = lengthOf(onward.filter((link) => isOtherHalf || link.flow === 'both')) - cutM;
     if (gainM > best.gainM) best = { gainM, kept, onward };
   }
-  return best.kept > 0 ? trail.slice(0, best.kept).concat(best.onward) : trail;
+  return best.kept > 0 ? trail.slice(0, best.kept).concat(best.onward) : null;
 }
 
 /** For each connected set of links, one trail that covers as much of it as a rider would call the route. */
@@ -46,10 +59,10 @@ export function* mainTrails(links: readonly Link[]): Job<Trail[]> {
     const { junctions } = yield* reachFrom(from, () => true);
     junctions.forEach((junction) => seen.add(junction));
     let trail = farthestTrail(yield* reachFrom(junctions[junctions.length - 1], () => true));
-    for (let round = 0, failures = 0; round < MAX_EXTENSIONS && failures < 2; round++) {
-      const longer = yield* extended(trail);
-      failures = longer === trail ? failures + 1 : 0;
-      trail = turnedRound(longer);
+    for (let round = 0; round < MAX_EXTENSIONS; round++) {
+      const [atEnd, atStart] = [yield* extended(trail), yield* extended(turnedRound(trail))];
+      if (!atEnd && !atStart) break;
+      trail = (lengthOf(atEnd ?? []) > lengthOf(atStart ?? []) ? atEnd : atStart) ?? trail;
     }
     trails.push(trail);
   }

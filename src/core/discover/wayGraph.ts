@@ -81,7 +81,9 @@ export function* linkUp(members: readonly CycleRouteWay[]): Job<Link[]> {
       const to = junctions.get(keyOf(point));
       if (!to) return;
       if (from && from !== to) {
-        links.push(connect(from, to, points.slice(start, index + 1), alongM[index] - alongM[start], isOneWay));
+        links.push(
+          connect(from, to, points.slice(start, index + 1), alongM[index] - alongM[start], isOneWay),
+        );
       }
       [from, start] = [to, index];
     });
@@ -98,7 +100,11 @@ export interface Reach {
 }
 
 /** Dijkstra's search over the links that are open. */
-export function* reachFrom(origin: Junction, isOpen: (link: Link) => boolean, withinM = Infinity): Job<Reach> {
+export function* reachFrom(
+  origin: Junction,
+  isOpen: (link: Link) => boolean,
+  withinM = Infinity,
+): Job<Reach> {
   const arrivals = new Map<Junction, Link | null>();
   const queue = new FlatQueue<Link | null>();
   queue.push(null, 0);

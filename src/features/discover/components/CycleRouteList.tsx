@@ -23,7 +23,8 @@ function SearchStatus({ search: { locating, results, isAreaCut } }: SearchStatus
   const { distance } = useMeasures();
   const isOnline = useIsOnline();
   if (!isOnline) return <Notice tone="caution" icon="cloud-off-outline" text={t('discover.offline')} />;
-  if (locating.status === 'failed') return <Notice text={`${explain(locating.error)} ${t('discover.chooseArea')}`} />;
+  if (locating.status === 'failed')
+    return <Notice text={`${explain(locating.error)} ${t('discover.chooseArea')}`} />;
   if (results.status === 'failed') {
     const text = withCause(t('discover.searchFailed'), results.error);
     return <Notice tone="error" text={text} action={{ label: t('common.retry'), onPress: results.reload }} />;

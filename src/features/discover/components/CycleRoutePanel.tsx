@@ -19,7 +19,8 @@ interface CycleRoutePanelProps {
   choice: StageChoice | null;
 }
 
-const liesInTheData = (error: unknown): boolean => error instanceof Problem && error.code.startsWith('discover.');
+const liesInTheData = (error: unknown): boolean =>
+  error instanceof Problem && error.code.startsWith('discover.');
 
 export function CycleRoutePanel({ listing, opening, choice }: CycleRoutePanelProps): ReactElement {
   const { distance } = useMeasures();

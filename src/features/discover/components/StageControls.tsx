@@ -58,7 +58,9 @@ export function StageControls({ choice }: StageControlsProps): ReactElement {
       {stage.wrongWayM > NOTICEABLE_M ? (
         <Notice tone="caution" text={t('discover.wrongWay', { distance: distance(stage.wrongWayM) })} />
       ) : null}
-      {leftOutM > NOTICEABLE_M ? <Notice text={t('discover.leftOut', { distance: distance(leftOutM) })} /> : null}
+      {leftOutM > NOTICEABLE_M ? (
+        <Notice text={t('discover.leftOut', { distance: distance(leftOutM) })} />
+      ) : null}
     </>
   );
 }

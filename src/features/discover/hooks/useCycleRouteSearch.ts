@@ -50,7 +50,11 @@ export function useCycleRouteSearch(around?: LatLon): CycleRouteSearch {
     },
     searchView({ center, bounds }) {
       const searchable = searchableArea(center, bounds);
-      setChosen({ area: searchable, isView: true, isCut: searchable.some((edge, side) => edge !== bounds[side]) });
+      setChosen({
+        area: searchable,
+        isView: true,
+        isCut: searchable.some((edge, side) => edge !== bounds[side]),
+      });
     },
   };
 }

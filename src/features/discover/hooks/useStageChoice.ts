@@ -52,7 +52,11 @@ export function useStageChoice(opened: OpenedRoute | undefined): StageChoice | n
       stage: stageOf(course, ends),
       setWhole: (isWhole) => pick(isWhole ? undefined : ends),
       reverse: () =>
-        setPicks({ of: opened, isReversed: !isReversed, ends: picked && turnedEnds(line, picked, other.line) }),
+        setPicks({
+          of: opened,
+          isReversed: !isReversed,
+          ends: picked && turnedEnds(line, picked, other.line),
+        }),
       moveEnd: (end, atM) => pick(withEndAt(line, ends, end, atM)),
       moveNearerEnd: (place) => pick(withEndNear(line, ends, place)),
     };

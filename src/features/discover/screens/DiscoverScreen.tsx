@@ -25,7 +25,10 @@ export function DiscoverScreen({ navigation, route: { params } }: DiscoverScreen
   const styles = useStyles();
   const search = useCycleRouteSearch(params?.around);
   const [listing, setListing] = useState<CycleRouteListing | null>(null);
-  const open = useMemo(() => listing && ((signal: AbortSignal) => openCycleRoute(listing.id, signal)), [listing]);
+  const open = useMemo(
+    () => listing && ((signal: AbortSignal) => openCycleRoute(listing.id, signal)),
+    [listing],
+  );
   const opening = useLoad(open);
   const choice = useStageChoice(opening.value);
   const close = (): void => setListing(null);

@@ -6,9 +6,11 @@ import type { CycleRouteSource } from '@shared/ports';
 export const localCycleRoutes: CycleRouteSource = {
   list: async () => listRoutes(sample.elements),
   ways: async (id) =>
-    (sample.elements.find((relation) => relation.id === id)?.members ?? []).map(({ ref, role, geometry }) => ({
-      id: ref,
-      role,
-      points: geometry,
-    })),
+    (sample.elements.find((relation) => relation.id === id)?.members ?? []).map(
+      ({ ref, role, geometry }) => ({
+        id: ref,
+        role,
+        points: geometry,
+      }),
+    ),
 };

@@ -25,20 +25,22 @@ const isKnown = (point: LatLon | null): point is LatLon => point !== null;
 export const createOverpassCycleRoutes = (overpass: Overpass): CycleRouteSource => ({
   async list(bbox, signal) {
     const routes = `rel[route=bicycle]${overpassBox(bbox)};`;
-    const reply = await overpass(`${routes}convert route ::id=id(),::=::,length_m=length();out;`, signal).catch(
-      (error: unknown) => {
-        // Measuring loads every route's ways, which in a dense region takes too long.
-        if (error instanceof Problem && error.code === 'problem.timeout') return overpass(`${routes}out tags;`, signal);
-        throw error;
-      },
-    );
+    const reply = await overpass(
+      `${routes}convert route ::id=id(),::=::,length_m=length();out;`,
+      signal,
+    ).catch((error: unknown) => {
+      // Measuring loads every route's ways, which in a dense region takes too long.
+      if (error instanceof Problem && error.code === 'problem.timeout')
+        return overpass(`${routes}out tags;`, signal);
+      throw error;
+    });
     return listRoutes(await runInSlices(readElements(reply, taggedSchema), { signal }));
   },
 
   async ways(id, signal) {
     const ways: CycleRouteWay[] = [];
     const asked = new Set([id]);
-    for (let level = [id]; level.length > 0; ) {
+    for (let level = [id]; level.length > 0;) {
       if (asked.size > MAX_RELATIONS) throw new Problem('discover.tooLarge');
       const reply = await overpass(`(${level.map((one) => `rel(${one});`).join('')});out geom;`, signal);
       level = [];

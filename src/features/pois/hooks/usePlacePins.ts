@@ -8,9 +8,7 @@ import { CATEGORY_LOOKS, placeText } from '../config/categoryLooks';
 import { usePlaceChoice } from '../store/placeChoiceStore';
 
 /** The chosen places along a route, once the rider has asked for places. Never uses the network. */
-export function usePlacePins(
-  route: Route | null | undefined,
-): MapPin[] {
+export function usePlacePins(route: Route | null | undefined): MapPin[] {
   const askedAt = usePlaceChoice((choice) => choice.askedAt);
   const fromM = askedAt && askedAt.routeId === route?.id ? askedAt.progressM : 0;
   const { listing } = useCachedPlaces(askedAt && route ? route : null, fromM);

@@ -5,7 +5,8 @@ import { type Corridor, listAlong, piecesFor, type PlaceOnRoute } from '@core/pl
 import { port } from '@shared/ports';
 import { runInSlices } from '@shared/utils';
 
-import { type CachedPlaces, placeCache } from './placeCache.repository';
+import { placeCache } from './placeCache.repository';
+import type { CachedPlaces } from './placeEntries.parser';
 
 export interface PlaceListing {
   places: PlaceOnRoute[];
@@ -15,7 +16,7 @@ export interface PlaceListing {
 
 // A download plans only after the one before has stored its last reply, so nothing is asked for twice.
 const downloads = new PQueue({ concurrency: 1 });
-let hasSwept = false;
+let firstSweep: Promise<unknown> | undefined;
 
 async function readCorridor(
   { tiles }: Corridor,
@@ -46,18 +47,14 @@ export const downloadPlaces = (
 ): Promise<void> =>
   downloads.add(async () => {
     const { lacks } = await readCorridor(corridor, categories, signal);
-    let isStored = true;
     for (const piece of piecesFor(lacks)) {
       if (signal?.aborted) return;
-      const pois = await port('pois').fetch(piece.bounds, piece.categories, signal);
-      isStored = await placeCache.write(piece, pois).then(
-        () => true,
-        () => false,
-      );
+      placeCache.add(piece, await port('pois').fetch(piece.bounds, piece.categories, signal));
+      // Full storage is no reason to stop looking; the last flush reports it.
+      await placeCache.flush().catch(() => undefined);
     }
-    if (lacks.length > 0 && !hasSwept) {
-      hasSwept = true;
-      await placeCache.sweep().catch(() => undefined);
-    }
-    if (!isStored) throw new Problem('pois.notStored');
+    if (lacks.length > 0) await (firstSweep ??= placeCache.sweep().catch(() => undefined));
+    await placeCache.flush().catch((cause: unknown) => {
+      throw new Problem('pois.notStored', {}, { cause });
+    });
   });
