@@ -1,1 +1,5 @@
+export { ImportProgress } from './components/ImportProgress';
+export { StagePicker } from './components/StagePicker';
 export { LibraryScreen } from './screens/LibraryScreen';
+export { saveRouteOrTell, shareRoute } from './services/library.service';
+export { importFromPicker, importIncomingFile } from './store/importStore';

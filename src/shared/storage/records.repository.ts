@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Problem } from '@core/model';
 
 import { checksumOf, chunksOf } from './chunks';
-import { keyValue } from './keyValue';
+import type { KeyValueStore } from './keyValue.types';
 import type { Packer } from './packers';
 import type { RecordFormat } from './recordFormats';
 
@@ -42,7 +42,8 @@ const failedWrite = (cause: unknown): never => {
 const leaveForSweep = (): void => {};
 
 /** Records under `v1/<shelf>/`. docs/storage.md describes the keys and the order of writes. */
-export function createRecords<Item extends Summary, Summary extends { id: string }>(
+export function createRecordsIn<Item extends Summary, Summary extends { id: string }>(
+  keyValue: KeyValueStore,
   shelf: string,
   format: RecordFormat<Item, Summary>,
 ): Records<Item, Summary> {

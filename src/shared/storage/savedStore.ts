@@ -1,7 +1,8 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { rideFormat, routeFormat } from './recordFormats';
-import { createRecords, type Listing, type Records } from './records.repository';
+import { keyValue } from './keyValue';
+import { type RecordFormat, rideFormat, routeFormat } from './recordFormats';
+import { createRecordsIn, type Listing, type Records } from './records.repository';
 
 /** `summaries` are newest first, and complete once `status` is 'ready'. */
 export interface SavedState<Summary> extends Listing<Summary> {
@@ -10,6 +11,11 @@ export interface SavedState<Summary> extends Listing<Summary> {
   /** Reads the list. Saving, amending and removing keep it current from then on. */
   refresh(): Promise<void>;
 }
+
+export const createRecords = <Item extends Summary, Summary extends { id: string }>(
+  shelf: string,
+  format: RecordFormat<Item, Summary>,
+): Records<Item, Summary> => createRecordsIn(keyValue, shelf, format);
 
 /** Records whose every change shows in a store. */
 function watched<Item, Summary extends { id: string }>(

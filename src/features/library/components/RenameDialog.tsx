@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+
+import { LONGEST_NAME } from '@core/gpx';
+import type { RouteSummary } from '@core/model';
+import { Dialog, Notice, TextField } from '@shared/components';
+import { t, withCause } from '@shared/i18n';
+
+import { renameSavedRoute } from '../services/library.service';
+
+interface RenameDialogProps {
+  route: RouteSummary;
+  onClose: () => void;
+}
+
+export function RenameDialog({ route, onClose }: RenameDialogProps): ReactElement {
+  const [typed, setTyped] = useState(route.name);
+  const [failure, setFailure] = useState('');
+  const name = typed.replace(/\s+/g, ' ').trim();
+
+  function save(): void {
+    if (!name) return;
+    renameSavedRoute(route.id, name).then(onClose, (error: unknown) =>
+      setFailure(withCause(t('library.couldNotSave'), error)),
+    );
+  }
+
+  return (
+    <Dialog
+      title={t('library.renameTitle')}
+      onDismiss={onClose}
+      actions={[{ label: t(failure ? 'common.retry' : 'common.save'), onPress: save, isDisabled: !name }]}
+    >
+      <TextField
+        label={t('library.name')}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+        maxLength={LONGEST_NAME}
+        returnKeyType="done"
+        autoFocus
+        selectTextOnFocus
+      />
+      {failure ? <Notice tone="error" text={failure} /> : null}
+    </Dialog>
+  );
+}

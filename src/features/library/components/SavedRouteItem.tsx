@@ -1,0 +1,139 @@
+import { memo, type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { RouteSource, RouteSummary } from '@core/model';
+import { OfflineStatus } from '@features/offline';
+import { useMeasures } from '@features/preferences';
+import { Icon, IconButton, type IconName, Text, Touchable } from '@shared/components';
+import { radius, space, target, themedStyles } from '@shared/design';
+import { dateText, t } from '@shared/i18n';
+
+import { SwipeToDelete } from './SwipeToDelete';
+import { routeFiguresText } from '../services/figures.utils';
+import { openSavedRoute, shareSavedRoute } from '../services/library.service';
+import { deleteWithUndo } from '../store/deletionStore';
+
+const SOURCE_ICONS: Record<RouteSource, IconName> = {
+  planned: 'map-marker-path',
+  gpx: 'file-marker-outline',
+  discovered: 'sign-direction',
+  demo: 'play-circle-outline',
+  roundtrip: 'autorenew',
+};
+
+interface SavedRouteItemProps {
+  route: RouteSummary;
+  onRename: (route: RouteSummary) => void;
+}
+
+export const SavedRouteItem = memo(function SavedRouteItem({
+  route,
+  onRename,
+}: SavedRouteItemProps): ReactElement {
+  const styles = useStyles();
+  const [busyId, setBusyId] = useState<string>();
+  // A browser ends a drag with a click.
+  const wasSwiped = useRef(false);
+  const { id, name, source, createdAt } = route;
+  const figures = routeFiguresText(route, useMeasures());
+  const sourceText = t(`library.source.${source}`);
+  const labelOf = (action: string): string => t('library.actionOn', { action, name });
+
+  function whileBusy(work: (id: string) => Promise<unknown>): void {
+    if (busyId === id) return;
+    setBusyId(id);
+    void work(id).finally(() => setBusyId(undefined));
+  }
+
+  return (
+    <SwipeToDelete
+      rowId={id}
+      onSwipe={() => (wasSwiped.current = true)}
+      onDelete={() => deleteWithUndo(route)}
+    >
+      <View style={styles.card}>
+        <Touchable
+          label={`${name}, ${figures}, ${sourceText}`}
+          aria-busy={busyId === id}
+          onPressIn={() => (wasSwiped.current = false)}
+          onPress={() => wasSwiped.current || whileBusy(openSavedRoute)}
+          style={styles.main}
+        >
+          <View style={styles.tile}>
+            {busyId === id ? (
+              <ActivityIndicator size={22} aria-hidden />
+            ) : (
+              <Icon name={SOURCE_ICONS[source]} color="primary" />
+            )}
+          </View>
+          <View style={styles.texts}>
+            <Text variant="heading" numberOfLines={3}>
+              {name}
+            </Text>
+            <Text>{figures}</Text>
+            <Text variant="label" color="textMuted">
+              {sourceText} · {dateText(Date.parse(createdAt))}
+            </Text>
+          </View>
+        </Touchable>
+        <View style={styles.footer}>
+          <View style={styles.status}>
+            <OfflineStatus routeId={id} />
+          </View>
+          <View style={styles.actions}>
+            <IconButton
+              icon="pencil-outline"
+              color="textMuted"
+              label={labelOf(t('library.rename'))}
+              onPress={() => onRename(route)}
+            />
+            <IconButton
+              icon="export-variant"
+              color="textMuted"
+              label={labelOf(t('library.share'))}
+              onPress={() => whileBusy(shareSavedRoute)}
+            />
+            <IconButton
+              icon="delete-outline"
+              color="danger"
+              label={labelOf(t('common.delete'))}
+              onPress={() => deleteWithUndo(route)}
+            />
+          </View>
+        </View>
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  main: { flexDirection: 'row', gap: space.md, padding: space.lg, paddingBottom: space.md },
+  tile: {
+    width: target.normal,
+    height: target.normal,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: palette.primaryTint,
+  },
+  texts: { flex: 1, gap: 2 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginLeft: space.lg,
+    paddingRight: space.xs,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
+  status: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  actions: { flexDirection: 'row' },
+}));
