@@ -30,19 +30,6 @@ export async function downloadBox(
   let [files, idleS, hasErred] = [0, 0, false];
   let wake = (): void => {};
   const onNews = (): void => wake();
-  // Idle time is counted in polls, not by the clock, so that a suspended app is not taken for a stall.
-  const nextNews = (): Promise<void> =>
-    new Promise((resume) => {
-      const timer = setTimeout(() => {
-        idleS += POLL_MS / 1000;
-        resume();
-      }, POLL_MS);
-      wake = () => {
-        clearTimeout(timer);
-        resume();
-      };
-    });
-
   const transfer = await packDriver.transfer({
     routeId: pack.routeId,
     box: pack.boxes.length,
@@ -52,9 +39,14 @@ export async function downloadBox(
     onError: () => (hasErred = true),
   });
   signal.addEventListener('abort', onNews);
+  // Idle time is counted in polls, not by the clock, so that a suspended app is not taken for a stall.
+  const poll = setInterval(() => {
+    idleS += POLL_MS / 1000;
+    wake();
+  }, POLL_MS);
   try {
     for (;;) {
-      const news = nextNews();
+      const news = new Promise<void>((resume) => (wake = resume));
       const counts = await transfer.counts();
       if (counts.files !== files) [files, idleS, hasErred] = [counts.files, 0, false];
       pack = withCounts(pack, box, counts);
@@ -68,7 +60,7 @@ export async function downloadBox(
       await news;
     }
   } finally {
-    wake();
+    clearInterval(poll);
     signal.removeEventListener('abort', onNews);
     await transfer.stop();
   }

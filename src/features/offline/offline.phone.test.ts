@@ -1,0 +1,282 @@
+import { tileAt } from '@core/geometry';
+import { finish } from '@core/job';
+import { bytesOf, reachOf } from '@core/offline';
+import { assembleRoute } from '@core/route';
+import { keyOfTile, killApp, resetWorld, templateOf, usedBytes, world } from '@test/fakes/offlineManager';
+import { through } from '@test/support/plane';
+
+const STYLE_URL = 'http://127.0.0.1:1/styles/liberty';
+const mockDisk = new Map();
+const mockFreeBytes = () => world.capacityBytes - (world.hidesFullDisk ? -1e9 : usedBytes());
+const mockConfig = { serviceUrls: { mapStyle: STYLE_URL }, usesLocalServices: false };
+
+jest.mock('@shared/config', () => mockConfig);
+jest.mock('@shared/components', () => ({}));
+jest.mock('../map/components/MapCanvas', () => ({}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: async () => {},
+}));
+jest.mock('../../shared/storage/keyValue', () => ({
+  keyValue: {
+    get: async (key) => mockDisk.get(key) ?? null,
+    getMany: async (keys) => keys.map((key) => mockDisk.get(key) ?? null),
+    set: async (key, value) => void mockDisk.set(key, value),
+    remove: async (keys) => keys.forEach((key) => mockDisk.delete(key)),
+    keys: async () => [...mockDisk.keys()],
+  },
+}));
+
+const routeOf = (id, corners) =>
+  finish(
+    assembleRoute({
+      ...{ id, createdAt: '2026-05-01T08:00:00.000Z', updatedAt: '2026-05-01T08:00:00.000Z' },
+      ...{ name: id, source: 'gpx', profile: 'trekking', points: through(corners, 500) },
+    }),
+  );
+
+const stage = routeOf('stage', [
+  [0, 0],
+  [35_000, 35_000],
+]);
+const crossing = routeOf('crossing', [
+  [0, 12_000],
+  [12_000, 0],
+]);
+
+/** Lets the fake clock run until the work is done. */
+async function settled(work) {
+  let isDone = false;
+  void work.finally(() => (isDone = true)).catch(() => {});
+  for (let tick = 0; tick < 2000 && !isDone; tick++) await jest.advanceTimersByTimeAsync(300);
+  expect(isDone).toBe(true);
+  return work;
+}
+
+/** A cold start: only the disk and the tile service are as before. */
+async function launchApp({ isOnline = true } = {}) {
+  killApp();
+  jest.clearAllTimers();
+  jest.resetModules();
+  jest.doMock('expo-file-system', () => ({
+    Paths: {
+      get availableDiskSpace() {
+        return mockFreeBytes();
+      },
+    },
+  }));
+  const keeper = require('./services/packKeeper.service');
+  const downloads = require('./services/packDownload.service');
+  const { packOf } = require('./store/packsStore');
+  const { statusText } = require('./utils/packText.utils');
+  const { savedRoutes } = require('@shared/storage');
+  const { useConnection } = require('@shared/network');
+  const { useTileAddress } = require('@features/map');
+  const save = (route) => savedRoutes.save({ ...route, isRefined: true }).then(() => true);
+  const app = {
+    ...keeper,
+    ...downloads,
+    packOf,
+    savedRoutes,
+    begin: (route) => downloads.startDownload(route, () => save(route)),
+    download: (route) => settled(app.begin(route)),
+    status: (route) => statusText(packOf(route.id), 'metric').replaceAll('\u00a0', ' '),
+    setOnline(isNow) {
+      world.isReachable = isNow;
+      useConnection.setState({ isOnline: isNow });
+    },
+    async runUntil(route, reachM) {
+      while (reachOf(packOf(route.id)) < reachM) await jest.advanceTimersByTimeAsync(100);
+    },
+    /** Whether the map, with the address that it draws from, finds every tile under the route. */
+    canDraw: (route) =>
+      route.points.every((point) =>
+        [10, 14].every((zoom) =>
+          world.files.has(keyOfTile(useTileAddress.getState().address.tileTemplate, tileAt(point, zoom))),
+        ),
+      ),
+  };
+  app.setOnline(isOnline);
+  await settled(keeper.launchOfflineMaps());
+  return app;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetWorld();
+  mockDisk.clear();
+  Object.assign(world, { hidesFullDisk: false });
+  mockConfig.usesLocalServices = false;
+  const style = { glyphs: 'fonts', sources: { tiles: { type: 'vector', url: 'http://127.0.0.1:1/planet' } } };
+  global.fetch = jest.fn(async (url) => {
+    if (!world.isReachable) throw new TypeError('Network request failed');
+    const body = url === STYLE_URL ? style : { tiles: [templateOf(world.build)], maxzoom: 14 };
+    return { status: 200, text: async () => JSON.stringify(body) };
+  });
+});
+
+afterEach(() => jest.clearAllTimers());
+
+test('19a. three weeks and three tile addresses later, a cold start in flight mode has the map', async () => {
+  let app = await launchApp();
+  await app.download(stage);
+  expect(app.status(stage)).toMatch(/^Ready offline: map, cues and street names · \d/);
+  expect(bytesOf(app.packOf(stage.id))).toBe(usedBytes());
+  expect([...world.regions.values()][0]).toMatchObject({ mapStyle: STYLE_URL, minZoom: 10, maxZoom: 16 });
+  const { find, replace } = world.transforms[0];
+  expect('http://127.0.0.1:1/planet'.replace(new RegExp(find), replace)).toBe(
+    'http://127.0.0.1:1/planet/week1',
+  );
+  expect(templateOf('week1')).not.toMatch(new RegExp(find));
+
+  world.build = 'week4';
+  app = await launchApp();
+  await app.download(crossing);
+  app = await launchApp({ isOnline: false });
+  await app.checkPack(stage.id);
+  expect([app.packOf(stage.id).status, app.canDraw(stage), app.canDraw(crossing)]).toEqual([
+    'done',
+    true,
+    true,
+  ]);
+  expect((await settled(app.savedRoutes.open(stage.id))).instructions).toEqual(stage.instructions);
+});
+
+test('once the last pack is gone, the next one and the map both take the new address', async () => {
+  const app = await launchApp();
+  await app.download(crossing);
+  await app.removePack(crossing.id);
+  world.build = 'week2';
+  await app.download(crossing);
+  expect([app.packOf(crossing.id).tileTemplate, app.canDraw(crossing)]).toEqual([templateOf('week2'), true]);
+});
+
+describe.each([
+  ['19c. storage fills', 'Storage is full', () => (world.capacityBytes = usedBytes() + 50_100_000)],
+  [
+    'the disk drops writes without a word',
+    'Download stalled',
+    () => Object.assign(world, { capacityBytes: usedBytes(), hidesFullDisk: true }),
+  ],
+  ['the connection is lost', 'Connection lost', (app) => app.setOnline(false)],
+  ['the service goes down', 'Map service unavailable', () => (world.isReachable = false)],
+  ['nothing arrives', 'Download stalled', () => (world.isSilent = true)],
+  ['the rider cancels', 'Paused', (app) => void app.cancelDownload(stage.id)],
+  ['the app is killed', 'Interrupted', null],
+])('when %s at 60 %%', (_, cause, breakIt) => {
+  test('the pack is kept, says how far it reaches, and goes on from there after a restart', async () => {
+    let app = await launchApp();
+    const ended = app.begin(stage);
+    await app.runUntil(stage, 0.59 * stage.distanceM);
+    if (breakIt) {
+      breakIt(app);
+      await settled(ended);
+      expect([...world.regions.values()].filter(({ run }) => run)).toEqual([]);
+    }
+    Object.assign(world, { capacityBytes: 8e9, isSilent: false });
+    app = await launchApp();
+    await app.checkPack(stage.id);
+    expect(app.packOf(stage.id).status).toBe('failed');
+    expect(app.status(stage)).toMatch(new RegExp(`^Map to km (29|34) of 49 · ${cause}$`));
+
+    const kept = new Set(world.files.keys());
+    world.requests = [];
+    await app.download(stage);
+    expect([app.packOf(stage.id).status, app.canDraw(stage), world.regions.size]).toEqual(['done', true, 10]);
+    expect(world.requests.filter((key) => kept.has(key))).toEqual([]);
+  });
+});
+
+test('an error that passes does not end the download, and a skipped 404 still reads as ready', async () => {
+  world.isNotFound = (key) => key === 'font 7';
+  let app = await launchApp();
+  const ended = app.begin(stage);
+  await app.runUntil(stage, 1);
+  world.isReachable = false;
+  await jest.advanceTimersByTimeAsync(10_000);
+  world.isReachable = true;
+  await settled(ended);
+  app = await launchApp();
+  await app.checkPack(stage.id);
+  expect(app.packOf(stage.id).status).toBe('done');
+});
+
+test('a service that has no tile at all is never shown as ready', async () => {
+  world.isNotFound = (key) => key.startsWith('tile ');
+  const app = await launchApp();
+  await app.download(crossing);
+  expect(app.status(crossing)).toMatch(/^No map yet · /);
+});
+
+test('a download stops at 200 MB, and the estimate for the next has learnt the size of tiles', async () => {
+  world.tileBytes = 1_000_000;
+  const app = await launchApp();
+  expect((await settled(app.estimateDownload(stage))).stopsAtM).toBeNull();
+  await app.download(stage);
+  expect(app.status(stage)).toMatch(/^Map to km \d+ of 49 · 200 MB limit reached$/);
+  expect(usedBytes()).toBeLessThan(240e6);
+  expect(
+    (
+      await settled(
+        app.estimateDownload(
+          routeOf('far', [
+            [0, 0],
+            [300_000, 0],
+          ]),
+        ),
+      )
+    ).stopsAtM,
+  ).toBeLessThan(200_000);
+});
+
+test('19d. removing one of two overlapping packs and clearing the cache leaves the other whole', async () => {
+  const app = await launchApp();
+  await settled(Promise.all([app.begin(stage), app.begin(crossing)]));
+  await app.removePack(stage.id);
+  await require('./services/packDriver').packDriver.clearBrowsingCache();
+  await app.checkPack(crossing.id);
+  expect([app.packOf(stage.id), app.canDraw(stage)]).toEqual([undefined, false]);
+  expect([app.packOf(crossing.id).status, app.canDraw(crossing)]).toEqual(['done', true]);
+  await app.removeAllPacks();
+  expect(usedBytes()).toBe(0);
+});
+
+test('a pack that the device has lost part of says so, and Retry mends it', async () => {
+  const app = await launchApp();
+  await app.download(stage);
+  world.regions.delete('pack-4');
+  await app.checkPack(stage.id);
+  expect(app.status(stage)).toBe('Map to km 19 of 49 · Tiles are missing');
+  await app.download(stage);
+  expect([app.packOf(stage.id).status, world.regions.size]).toEqual(['done', 10]);
+});
+
+test('removing a pack while it downloads leaves nothing, nor does a route deleted just before a crash', async () => {
+  let app = await launchApp();
+  await app.download(crossing);
+  void app.begin(stage);
+  await app.runUntil(stage, 1);
+  await settled(app.removePack(stage.id));
+  await app.savedRoutes.remove(crossing.id);
+  app = await launchApp();
+  expect([app.packOf(stage.id), app.packOf(crossing.id), world.regions.size]).toEqual([
+    undefined,
+    undefined,
+    0,
+  ]);
+});
+
+test('a route that cannot be saved gets no pack', async () => {
+  const app = await launchApp();
+  await settled(app.startDownload(stage, async () => false));
+  expect([app.packOf(stage.id), world.regions.size]).toEqual([undefined, 0]);
+});
+
+test('on local services nothing is requested', async () => {
+  mockConfig.usesLocalServices = true;
+  await launchApp();
+  await expect(require('@features/map').fetchTile({ z: 14, x: 1, y: 1 })).rejects.toThrow(
+    'map.noTileService',
+  );
+  expect(fetch).not.toHaveBeenCalled();
+});
