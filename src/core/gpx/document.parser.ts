@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Job } from '@core/job';
+import { type Job, STEPS_PER_YIELD } from '@core/job';
 import { GPX, type LatLngEle, Problem, type Waypoint } from '@core/model';
 
 import { slicesOf } from './slices';
@@ -24,6 +24,7 @@ export interface GpxPoint extends LatLngEle {
 export interface GpxTrack {
   name: string;
   segments: GpxPoint[][];
+  validPoints: number;
   droppedPoints: number;
 }
 
@@ -43,6 +44,7 @@ const LONGEST_DESCRIPTION = 4000;
 const LONGEST_PLAIN_POINT = 1500;
 /** Devices write values such as -32768 for a height that they do not know. */
 const HEIGHTS_M = { lowest: -500, highest: 9000 };
+const ZERO_REGION_DEG = 5;
 
 const FIELD_PATTERNS = {
   ele: /<(?:[\w.-]+:)?(?:ele(?:\s[^>]*)?>([^<]*)|extensions)/,
@@ -82,12 +84,30 @@ function waypointOf(node: XmlNode, children: XmlNode[]): Waypoint | undefined {
 }
 
 function openTrack(tracks: GpxTrack[]): GpxTrack {
-  const track = { name: '', segments: [[]], droppedPoints: 0 };
+  const track = { name: '', segments: [[]], validPoints: 0, droppedPoints: 0 };
   tracks.push(track);
   return track;
 }
 
 const currentOf = (tracks: GpxTrack[]): GpxTrack => tracks[tracks.length - 1] ?? openTrack(tracks);
+
+const isZero = ({ lat, lon }: GpxPoint): boolean => lat === 0 && lon === 0;
+
+/** Receivers without a fix write 0, 0. That is a position only in a file that has others near it. */
+function* dropZeros(tracks: GpxTrack[]): Job<void> {
+  for (const track of tracks) {
+    for (const segment of track.segments) {
+      let kept = 0;
+      for (let index = 0; index < segment.length; index++) {
+        if (!isZero(segment[index])) segment[kept++] = segment[index];
+        if (index % STEPS_PER_YIELD === 0) yield;
+      }
+      track.validPoints -= segment.length - kept;
+      track.droppedPoints += segment.length - kept;
+      segment.length = kept;
+    }
+  }
+}
 
 export function checkGpxSize(byteCount: number): void {
   if (byteCount > GPX.maxBytes) throw new Problem('gpx.tooLarge', { limit: GPX.maxBytes / 2 ** 20 });
@@ -105,6 +125,7 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
     hasRoot: false,
     hasRootEnd: false,
   };
+  const seen = { zero: false, nearZero: false, elsewhere: false };
   let latest: GpxTrack | undefined;
 
   function addPoint(track: GpxTrack, node: XmlNode, children: XmlNode[]): void {
@@ -118,6 +139,11 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
     const t = withTimes ? secondsOf(pointFieldOf(children, 'time')?.trim() ?? '') : NaN;
     if (!Number.isNaN(t)) point.t = t;
     track.segments[track.segments.length - 1].push(point);
+    track.validPoints++;
+    if (isZero(point)) seen.zero = true;
+    else if (Math.abs(point.lat) < ZERO_REGION_DEG && Math.abs(point.lon) < ZERO_REGION_DEG)
+      seen.nearZero = true;
+    else seen.elsewhere = true;
   }
 
   function take(node: XmlNode, parent: string): void {
@@ -163,5 +189,6 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
     found.hasRootEnd ||= hasRootEnd;
     yield share;
   }
+  if (seen.zero && seen.elsewhere && !seen.nearZero) yield* dropZeros(found.tracks.concat(found.routes));
   return found;
 }

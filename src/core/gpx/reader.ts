@@ -24,19 +24,14 @@ export interface GpxContent extends Path, GpxReport {
   waypoints: Waypoint[];
 }
 
-const sumOf = <Item>(items: Item[], count: (item: Item) => number): number =>
-  items.reduce((sum, item) => sum + count(item), 0);
-
-const pointCountOf = (tracks: GpxTrack[]): number =>
-  sumOf(tracks, ({ segments }) => sumOf(segments, (segment) => segment.length));
+const sumOf = (tracks: GpxTrack[], count: 'validPoints' | 'droppedPoints'): number =>
+  tracks.reduce((sum, track) => sum + track[count], 0);
 
 function tracksToFollow(found: GpxDocument): GpxTrack[] {
-  const usable = [found.tracks, found.routes].find((tracks) => pointCountOf(tracks) > 0);
+  const usable = [found.tracks, found.routes].find((tracks) => sumOf(tracks, 'validPoints') > 0);
   if (usable) return usable;
   if (!found.hasRoot) throw new Problem('gpx.notGpx');
-  if ([...found.tracks, ...found.routes].some((track) => track.droppedPoints > 0)) {
-    throw new Problem('gpx.invalidPoints');
-  }
+  if (sumOf(found.tracks.concat(found.routes), 'droppedPoints') > 0) throw new Problem('gpx.invalidPoints');
   if (!found.hasRootEnd) throw new Problem('gpx.cutOff');
   throw new Problem(found.waypoints.length > 0 ? 'gpx.onlyWaypoints' : 'gpx.noPoints');
 }
@@ -44,27 +39,32 @@ function tracksToFollow(found: GpxDocument): GpxTrack[] {
 const isGap = (from: GpxPoint | undefined, to: GpxPoint | undefined): boolean =>
   !from || !to || distanceBetween(from, to) > GPX.joinGapsUpToM;
 
+function* segmentsOf(tracks: GpxTrack[]): Generator<{ track: GpxTrack; segment: GpxPoint[] }, undefined> {
+  for (const track of tracks) {
+    for (const segment of track.segments) if (segment.length > 0) yield { track, segment };
+  }
+}
+
 /** Strings the segments together. A point with a gap on both sides is no line, and is left out. */
 function* join(tracks: GpxTrack[]): Job<Path & { stages: StageSpan[] }> {
-  const pieces = tracks.flatMap((track) =>
-    track.segments.filter((segment) => segment.length > 0).map((segment) => ({ track, segment })),
-  );
   const points: GpxPoint[] = [];
   const gaps: number[] = [];
   const stages = new Map<GpxTrack, StageSpan>();
-  for (let piece = 0; piece < pieces.length; piece++) {
-    if (piece % (STEPS_PER_YIELD / 4) === 0) yield;
-    const { track, segment } = pieces[piece];
+  const pieces = segmentsOf(tracks);
+  for (let next = pieces.next().value, count = 1; next; count++) {
+    if (count % STEPS_PER_YIELD === 0) yield;
+    const { track, segment } = next;
+    next = pieces.next().value;
     const startIdx = points.length;
     const followsGap = isGap(points[startIdx - 1], segment[0]);
-    const next = pieces[piece + 1]?.segment[0];
-    const isLastHope = startIdx === 0 && !next;
-    if (segment.length === 1 && followsGap && isGap(segment[0], next) && !isLastHope) continue;
+    const isAlone = segment.length === 1 && followsGap && isGap(segment[0], next?.segment[0]);
+    if (isAlone && (next || startIdx > 0)) continue;
     if (followsGap && startIdx > 0) gaps.push(startIdx);
     for (let index = 0; index < segment.length; index++) {
-      if (points.push(segment[index]) % (STEPS_PER_YIELD * 16) === 0) yield;
+      if (points.push(segment[index]) % STEPS_PER_YIELD === 0) yield;
     }
-    stages.set(track, { name: track.name, startIdx, ...stages.get(track), endIdx: points.length - 1 });
+    const stage = { name: track.name, startIdx, ...stages.get(track), endIdx: points.length - 1 };
+    stages.set(track, stage);
   }
   return { points, gaps, stages: [...stages.values()].filter((stage) => stage.endIdx > stage.startIdx) };
 }
@@ -80,8 +80,8 @@ export function* readGpx(bytes: Uint8Array): Job<GpxContent> {
     name: ownName || tracks[0].name || found.title,
     title: found.title,
     waypoints: found.waypoints,
-    validPoints: pointCountOf(tracks),
-    droppedPoints: sumOf(tracks, (track) => track.droppedPoints),
+    validPoints: sumOf(tracks, 'validPoints'),
+    droppedPoints: sumOf(tracks, 'droppedPoints'),
     isCutOff: found.hasRoot && !found.hasRootEnd,
   };
 }

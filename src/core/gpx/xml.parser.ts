@@ -21,7 +21,8 @@ const OPTIONS: X2jOptions = {
 const fullParser = new XMLParser({ ...OPTIONS, trimValues: false });
 // Twice as fast, because it hands over what is inside a point as one text.
 const quickParser = new XMLParser({ ...OPTIONS, stopNodes: ['*.trkpt', '*.rtept'] });
-const NEEDS_FULL_PARSER = /<!|rpt\s/;
+/** Comments, CDATA, character references and shaping points can all hide inside a point. */
+const NEEDS_FULL_PARSER = /<!|&#|rpt\s/;
 
 export function parseFully(xml: string): XmlNode[] {
   try {
