@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadow, space, themedStyles } from '@shared/design';
+import { useAndroidBack } from '@shared/hooks';
 import { t } from '@shared/i18n';
 
 import { IconButton } from './IconButton';
@@ -29,15 +30,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <View style={styles.layer}>

@@ -21,9 +21,11 @@ interface ToastOptions {
   isError?: boolean;
 }
 
+export const hideToast = (): void => host.current?.hideAll();
+
 /** Replaces the toast that is showing. */
 export function showToast(text: string, options: ToastOptions = {}): void {
-  host.current?.hideAll();
+  hideToast();
   host.current?.show(text, { duration: options.isError ? 0 : SHOWN_MS, data: options });
 }
 

@@ -75,6 +75,9 @@ export const dateText = (epochMs: number): string =>
       new Intl.DateTimeFormat(tag, { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' }),
   ).format(epochMs);
 
+export const monthText = (epochMs: number): string =>
+  cached('month', (tag) => new Intl.DateTimeFormat(tag, { month: 'long', year: 'numeric' })).format(epochMs);
+
 export const megabytesText = (bytes: number): string =>
   quantityText({ value: numberText(bytes / 1e6, bytes > 0 && bytes < 1e7 ? 1 : 0), unit: 'MB' });
 
