@@ -1,0 +1,141 @@
+import { climbAhead } from '@core/elevation';
+import { distanceBetween } from '@core/geometry';
+import { type Climb, CUES, type Instruction, type LatLon, type Route } from '@core/model';
+
+import { firstBeyond } from './guide';
+import type { Motion } from './motion';
+
+/** A turn stays the next one for this far, in case the progress is a little ahead of the rider. */
+const PASSED_AFTER_M = 8;
+const TOO_LATE_M = 3;
+/** The last cue comes at least this long before its turn, whatever the speed. */
+const LAST_CUE_S = 6.2;
+const REACTION_S = 3;
+const MOST_TURNS_IN_A_CUE = 3;
+const CLIMB_NOTICE = { withinM: 300, clearOfTurnM: 120, sameWithinM: 200 } as const;
+
+export interface CueMemory {
+  /** The farthest progress, so that noise does not bring a turn back. */
+  reachedM: number;
+  /** The turn that cues are counted for, and how many of its distances are used up. */
+  turnAtM: number;
+  used: number;
+  /** Turns up to here have had their last cue. */
+  namedUpToM: number;
+  /** The rider has not come here past the usual cues, so the next turn is named whatever its distance. */
+  isCatchingUp: boolean;
+  /** Where the rider was told to turn round, until that is done. */
+  turnRoundAtM: number | null;
+  announcedTop: LatLon | null;
+}
+
+export interface Cue {
+  turns: Instruction[];
+  inM: number;
+  isLast: boolean;
+}
+
+export const cuesFrom = (progressM: number, announcedTop: LatLon | null): CueMemory => ({
+  reachedM: progressM,
+  turnAtM: -1,
+  used: 0,
+  namedUpToM: -1,
+  isCatchingUp: true,
+  turnRoundAtM: null,
+  announcedTop,
+});
+
+const placeOf = ({ distanceFromStartM }: Instruction): number => distanceFromStartM;
+
+/** The arrival stays the next instruction to the end. */
+export const nextIndexOf = ({ instructions }: Route, { reachedM }: CueMemory): number =>
+  Math.min(instructions.length - 1, firstBeyond(instructions, reachedM - PASSED_AFTER_M, placeOf));
+
+/** How far before a turn each cue starts, the farthest first. Each allows for the wait until the next fix. */
+function triggersOf(distancesM: readonly number[], { speedMps, intervalS }: Motion): number[] {
+  const leadM = speedMps * Math.max(1.2, Math.min(2.9, 0.6 * intervalS));
+  const leastM = speedMps * Math.max(LAST_CUE_S, intervalS + REACTION_S);
+  return [...new Set(distancesM)]
+    .sort((a, b) => b - a)
+    .map((distanceM) => Math.max(leastM, distanceM + leadM));
+}
+
+function chainFrom(instructions: Instruction[], first: number, apartM: number, most: number): Instruction[] {
+  let end = first + 1;
+  const isClose = (): boolean => placeOf(instructions[end]) - placeOf(instructions[end - 1]) < apartM;
+  while (end < instructions.length && end - first < most && isClose()) end++;
+  return instructions.slice(first, end);
+}
+
+export function cueFor(
+  route: Route,
+  before: CueMemory,
+  progressM: number,
+  motion: Motion,
+  distancesM: readonly number[],
+): [CueMemory, Cue | null] {
+  const memory = { ...before, reachedM: Math.max(before.reachedM, progressM) };
+  let first = nextIndexOf(route, memory);
+  const isMissed = (turn: Instruction): boolean =>
+    turn.type !== 'arrive' && placeOf(turn) > memory.namedUpToM && placeOf(turn) - progressM < TOO_LATE_M;
+  while (isMissed(route.instructions[first])) first++;
+  const next = route.instructions[first];
+  const inM = placeOf(next) - progressM;
+  if (next.type === 'arrive' || inM < TOO_LATE_M) return [memory, null];
+
+  const triggersM = triggersOf(distancesM, motion);
+  const reached = triggersM.filter((triggerM) => inM <= triggerM).length;
+  const isLast = reached === triggersM.length;
+  // A first fix may be an old one, so it waits for the second unless the turn is upon the rider.
+  if (!motion.previous && !isLast) return [memory, null];
+  const isNewTurn = placeOf(next) !== memory.turnAtM;
+  const isCatchUpWorthIt = isLast || inM - triggersM[reached] > REACTION_S * motion.speedMps;
+  const isDue = isNewTurn
+    ? isLast || (memory.isCatchingUp && reached > 0 && isCatchUpWorthIt)
+    : reached > memory.used;
+  Object.assign(memory, {
+    turnAtM: placeOf(next),
+    used: isNewTurn ? reached : Math.max(reached, memory.used),
+    isCatchingUp: false,
+  });
+
+  const apartM = Math.max(CUES.togetherUnderM, motion.speedMps * (motion.intervalS + REACTION_S));
+  const turns = chainFrom(route.instructions, first, apartM, isLast ? MOST_TURNS_IN_A_CUE : 2);
+  if (placeOf(next) <= memory.namedUpToM) {
+    // In a long run of close turns, those that the last cue had no room for.
+    const unnamed = turns.find((turn) => placeOf(turn) > memory.namedUpToM && turn.type !== 'arrive');
+    if (!unnamed || placeOf(unnamed) - progressM > 0.8 * apartM) return [memory, null];
+  } else if (!isDue) return [memory, null];
+  if (isLast) memory.namedUpToM = placeOf(turns[turns.length - 1]);
+  return [memory, { turns, inM, isLast }];
+}
+
+/** Keeps count for the next turn when new instructions have moved it a little. */
+export function cuesForRevised(route: Route, memory: CueMemory): CueMemory {
+  const turnAtM = placeOf(route.instructions[nextIndexOf(route, memory)]);
+  if (Math.abs(turnAtM - memory.turnAtM) > CUES.togetherUnderM / 2) {
+    return { ...memory, namedUpToM: Math.min(memory.namedUpToM, memory.reachedM), isCatchingUp: true };
+  }
+  const wasNamed = memory.namedUpToM >= memory.turnAtM;
+  return {
+    ...memory,
+    turnAtM,
+    namedUpToM: wasNamed ? Math.max(memory.namedUpToM, turnAtM) : memory.namedUpToM,
+  };
+}
+
+/** A climb is announced once, before its foot, at a moment when no turn needs the voice. */
+export function climbToAnnounce(
+  route: Route,
+  memory: CueMemory,
+  progressM: number,
+): { climb: Climb; inM: number } | null {
+  const ahead = climbAhead(route, progressM);
+  if (!ahead || ahead.toFootM === 0 || ahead.toFootM > CLIMB_NOTICE.withinM) return null;
+  const { climb, toFootM } = ahead;
+  const { announcedTop, turnAtM } = memory;
+  const isKnown =
+    announcedTop && distanceBetween(announcedTop, route.points[climb.endIdx]) < CLIMB_NOTICE.sameWithinM;
+  const isBusy = turnAtM > progressM && turnAtM - progressM < CLIMB_NOTICE.clearOfTurnM;
+  return isKnown || isBusy ? null : { climb, inM: toFootM };
+}

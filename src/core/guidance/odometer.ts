@@ -1,0 +1,115 @@
+import { distanceBetween } from '@core/geometry';
+import { AUTO_PAUSE, type Fix, type TrackPoint } from '@core/model';
+
+import type { GuidanceEffect } from './guidance.types';
+import { isWeak, type Motion, STILL_MPS } from './motion';
+
+/** Track points lie this far apart; farther without a measured speed, when only distance tells jitter from riding. */
+const SPACING_M = { withSpeed: 8, withoutSpeed: 15 } as const;
+const SPIKE = { slackM: 25, overMps: 25 } as const;
+/** An outage counts as riding if it is as short as a tunnel, or was covered at a bicycle's speed. */
+const OUTAGE = {
+  fromS: 10,
+  shortS: 600,
+  shortUnderMps: 25,
+  longS: 3600,
+  longFromMps: 2,
+  longUnderMps: 9,
+} as const;
+
+export interface Odometer {
+  distanceM: number;
+  movingTimeS: number;
+  /** The latest fix that was taken in, and the latest track point. */
+  fix: Fix | null;
+  point: TrackPoint | null;
+  /** Since that point: the distance by measured speed, and the heights seen. */
+  rolledM: number;
+  heightSumM: number;
+  heights: number;
+  isBroken: boolean;
+  hasSkippedSpike: boolean;
+}
+
+export const NEW_ODOMETER: Odometer = {
+  distanceM: 0,
+  movingTimeS: 0,
+  fix: null,
+  point: null,
+  rolledM: 0,
+  heightSumM: 0,
+  heights: 0,
+  isBroken: false,
+  hasSkippedSpike: false,
+};
+
+type Recorded = [Odometer, GuidanceEffect[]];
+
+function addPoint(odometer: Odometer, { t, lat, lon }: Fix, stepM: number): Recorded {
+  const { heightSumM, heights, isBroken, distanceM } = odometer;
+  const point = heights > 0 ? { t, lat, lon, ele: heightSumM / heights } : { t, lat, lon };
+  return [
+    {
+      ...odometer,
+      point,
+      distanceM: distanceM + stepM,
+      rolledM: 0,
+      heightSumM: 0,
+      heights: 0,
+      isBroken: false,
+    },
+    [{ type: 'track', point, isAfterGap: isBroken && odometer.point !== null }],
+  ];
+}
+
+function withHeight(odometer: Odometer, { altitudeM }: Fix): Odometer {
+  if (typeof altitudeM !== 'number' || !Number.isFinite(altitudeM)) return odometer;
+  return { ...odometer, heightSumM: odometer.heightSumM + altitudeM, heights: odometer.heights + 1 };
+}
+
+/** Ends a stretch of track at the latest fix. What follows adds neither time nor distance for the way there. */
+export function breakTrack(before: Odometer): Recorded {
+  const { fix, point } = before;
+  const stepM = fix && point && !before.isBroken ? distanceBetween(point, fix) : 0;
+  const [odometer, effects] = fix && stepM >= 1 ? addPoint(before, fix, stepM) : [before, []];
+  return [{ ...odometer, fix: null, rolledM: 0, heightSumM: 0, heights: 0, isBroken: true }, effects];
+}
+
+function isRidden(seconds: number, speedMps: number): boolean {
+  if (seconds <= OUTAGE.shortS) return speedMps <= OUTAGE.shortUnderMps;
+  return seconds <= OUTAGE.longS && speedMps >= OUTAGE.longFromMps && speedMps <= OUTAGE.longUnderMps;
+}
+
+export function record(before: Odometer, motion: Motion): Recorded {
+  const { fix, measuredSpeedMps, isStanding, hasJumped } = motion;
+  if (isWeak(fix)) return [before, []];
+  // A stretch's first fix waits for the second, which tells whether it was an old one.
+  if (!before.fix) return [{ ...withHeight(before, fix), fix }, []];
+  const seconds = fix.t - before.fix.t;
+  const movedM = distanceBetween(before.fix, fix);
+  if (seconds <= 0) return [before, []];
+  if (!hasJumped && !before.hasSkippedSpike && movedM > SPIKE.slackM + SPIKE.overMps * seconds) {
+    return [{ ...before, hasSkippedSpike: true }, []];
+  }
+  const isOutage = seconds > OUTAGE.fromS;
+  const wasRest = isOutage && movedM < Math.min(STILL_MPS * seconds, 100);
+  if (hasJumped || (isOutage && !wasRest && !isRidden(seconds, movedM / seconds))) {
+    const [broken, effects] = breakTrack(before);
+    return [{ ...withHeight(broken, fix), fix, hasSkippedSpike: false }, effects];
+  }
+
+  const [started, first] = before.point && !before.isBroken ? [before, []] : addPoint(before, before.fix, 0);
+  const odometer = { ...(isStanding ? started : withHeight(started, fix)), fix, hasSkippedSpike: false };
+  if (isStanding) return [odometer, first];
+  odometer.movingTimeS += wasRest ? Math.min(seconds, motion.intervalS, AUTO_PAUSE.seconds) : seconds;
+  odometer.rolledM += (measuredSpeedMps ?? 0) * Math.min(seconds, OUTAGE.fromS);
+
+  const chordM = distanceBetween(odometer.point ?? fix, fix);
+  const spacingM = measuredSpeedMps === undefined ? SPACING_M.withoutSpeed : SPACING_M.withSpeed;
+  if (chordM < spacingM || (measuredSpeedMps ?? Infinity) < STILL_MPS) return [odometer, first];
+  // Noise lengthens every chord. Measured speed is free of that, and is used wherever it roughly agrees.
+  const isRolled =
+    measuredSpeedMps !== undefined && !isOutage && Math.abs(odometer.rolledM - chordM) < SPIKE.slackM;
+  const [added, effects] = addPoint(odometer, fix, isRolled ? odometer.rolledM : chordM);
+  return [added, [...first, ...effects]];
+}

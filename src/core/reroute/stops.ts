@@ -1,0 +1,47 @@
+import { distanceBetween, lineOf, nearestOnLine } from '@core/geometry';
+import type { Address, LatLon, Route, RoutePoint } from '@core/model';
+
+const CLOSED_WITHIN_M = 300;
+
+export interface StopMark {
+  stop: RoutePoint;
+  atM: number;
+}
+
+export const pointOf = (kind: RoutePoint['kind'], { lat, lon }: LatLon, label = ''): RoutePoint => ({
+  kind,
+  label,
+  lat,
+  lon,
+});
+
+export function stopMarksOf({ vias, instructions }: Route): StopMark[] {
+  const stops = vias.filter(({ kind }) => kind === 'stop');
+  return instructions
+    .filter(({ type }) => type === 'stop')
+    .slice(0, stops.length)
+    .map(({ distanceFromStartM }, order) => ({ stop: stops[order], atM: distanceFromStartM }));
+}
+
+export const destinationOf = ({ vias, points }: Route): RoutePoint =>
+  vias.find(({ kind }) => kind === 'destination') ?? pointOf('destination', points[points.length - 1]);
+
+export function isClosed({ points, distanceM, source }: Route): boolean {
+  const apartM = distanceBetween(points[0], points[points.length - 1]);
+  return source === 'roundtrip' || apartM < Math.min(CLOSED_WITHIN_M, distanceM / 10);
+}
+
+/** Whether the line itself is what the rider came for, and not just one way to some places. */
+export const keepsItsLine = (route: Route): boolean =>
+  route.source !== 'planned' || (isClosed(route) && !route.vias.some(({ kind }) => kind === 'stop'));
+
+/** The stops from `firstStop` on and the destination, with a new stop where the line passes it. */
+export function pointsWith(route: Route, place: Address, fromM: number, firstStop: number): RoutePoint[] {
+  const { alongM } = nearestOnLine(lineOf(route), place, fromM);
+  const marks = stopMarksOf(route).slice(firstStop);
+  marks.splice(marks.filter(({ atM }) => atM <= alongM).length, 0, {
+    stop: pointOf('stop', place, place.label),
+    atM: alongM,
+  });
+  return [...marks.map(({ stop }) => stop), destinationOf(route)];
+}

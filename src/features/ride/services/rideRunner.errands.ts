@@ -1,0 +1,142 @@
+import { distanceBetween } from '@core/geometry';
+import { type GuidanceState, hasJoined, pointsAheadOf } from '@core/guidance';
+import {
+  type Address,
+  ARRIVAL,
+  type LatLon,
+  type Path,
+  Problem,
+  type Route,
+  type RoutePoint,
+  type TargetKind,
+} from '@core/model';
+import {
+  destinationOf,
+  type Joint,
+  keepsItsLine,
+  NO_JOINT,
+  planRejoin,
+  pointOf,
+  pointsWith,
+  rejoin,
+  retrace,
+  stopMarksOf,
+  withoutStop,
+} from '@core/reroute';
+import { assembleRoute } from '@core/route';
+import { t } from '@shared/i18n';
+
+import { inPlaceOf, type Plan, type RunJob, takeSideTrip } from './rideRunner.via';
+
+/** A reason for another route. All but the first are the rider's wish. */
+export type Errand =
+  | { kind: 'offRoute' | 'skipStop' | 'backToStart' }
+  | { kind: 'changeStops'; points: RoutePoint[] }
+  | { kind: 'addVia'; place: Address };
+
+/** The ride as it was when the errand began. */
+export interface Situation {
+  state: GuidanceState;
+  joint: Joint;
+  track: Path;
+  isOnline: boolean;
+  /** Between any points; and from the rider, with the heading, to some points. */
+  plan: Plan;
+  planFromHere: Plan;
+  run: RunJob;
+}
+
+export type Outcome =
+  /** The same line as far as the rider. */
+  | { kind: 'revised'; route: Route }
+  /** A line from where the rider was. */
+  | {
+      kind: 'rerouted';
+      route: Route;
+      joint: Joint;
+      skippedM?: number;
+      targetKind?: TargetKind;
+      isRetrace?: boolean;
+    };
+
+const isSamePlace = (a: LatLon, b: LatLon): boolean => a.lat === b.lat && a.lon === b.lon;
+
+export function positionOf({ motion }: GuidanceState): LatLon {
+  if (!motion) throw new Problem('guidance.needsPosition');
+  return motion.fix;
+}
+
+async function goThrough(points: RoutePoint[], at: Situation, targetKind?: TargetKind): Promise<Outcome> {
+  const route = inPlaceOf(at.state.guide.route, await at.planFromHere(points));
+  return { kind: 'rerouted', route, joint: NO_JOINT, targetKind };
+}
+
+async function getBack(at: Situation): Promise<Outcome> {
+  const { guide, place, stopsDone } = at.state;
+  const isLedIn = !hasJoined(place) || place.progressM < at.joint.ownFromM;
+  if (!keepsItsLine(guide.route) && !isLedIn) return goThrough(pointsAheadOf(at.state), at);
+  const progressM = hasJoined(place) ? place.progressM : null;
+  const plan = planRejoin(guide.route, at.joint, positionOf(at.state), progressM, stopsDone);
+  const way = await at.planFromHere([pointOf('destination', plan.target)]);
+  return { kind: 'rerouted', ...(await at.run(rejoin(guide.route, plan, way))) };
+}
+
+/** On a loop or a track, stops are side trips, which come in the order in which the line passes them. */
+async function keepLineWith(stops: RoutePoint[], at: Situation): Promise<Outcome> {
+  const { guide, place, stopsDone } = at.state;
+  let { route } = guide;
+  for (let order = guide.stops.length - 1; order >= stopsDone; order--) {
+    const isKept = stops.some((stop) => isSamePlace(stop, guide.stops[order].stop));
+    if (!isKept) route = await at.run(withoutStop(route, order, place.progressM));
+  }
+  const kept = stopMarksOf(route).slice(stopsDone);
+  for (const stop of stops.filter((each) => !kept.some((mark) => isSamePlace(mark.stop, each)))) {
+    route = await takeSideTrip(route, stop, place.progressM, at.plan, at.run);
+  }
+  return { kind: 'revised', route };
+}
+
+function changeStops(points: RoutePoint[], at: Situation): Promise<Outcome> {
+  const { guide, arrivedT } = at.state;
+  const isSameEnd = arrivedT === null && isSamePlace(points[points.length - 1], destinationOf(guide.route));
+  if (isSameEnd && keepsItsLine(guide.route)) return keepLineWith(points.slice(0, -1), at);
+  const inOrder = points.map((point, order) =>
+    pointOf(order === points.length - 1 ? 'destination' : 'stop', point, point.label),
+  );
+  return goThrough(inOrder, at, isSameEnd ? undefined : 'destination');
+}
+
+async function backToStart(at: Situation): Promise<Outcome> {
+  const { route } = at.state.guide;
+  const here = positionOf(at.state);
+  const origin = at.track.points[0] ?? here;
+  if (distanceBetween(here, origin) <= ARRIVAL.withinM) throw new Problem('guidance.nothingToRetrace');
+  const start = pointOf('destination', origin, t('guidance.start'));
+  if (at.isOnline) return goThrough([start], at, 'start');
+  const path = await at.run(retrace({ ...at.track, points: [...at.track.points, here] }));
+  const vias = [pointOf('start', here), start];
+  const back = await at.run(
+    assembleRoute({ ...route, ...path, source: 'gpx', vias, stages: [], instructions: undefined }),
+  );
+  return { kind: 'rerouted', route: back, joint: NO_JOINT, targetKind: 'start', isRetrace: true };
+}
+
+/** Works out the new route, and leaves it to the runner to put it in place. */
+export function runErrand(errand: Errand, at: Situation): Promise<Outcome> {
+  const { guide, place, stopsDone, arrivedT } = at.state;
+  const ahead = pointsAheadOf(at.state);
+  switch (errand.kind) {
+    case 'offRoute':
+      return getBack(at);
+    case 'backToStart':
+      return backToStart(at);
+    case 'changeStops':
+      return changeStops(errand.points, at);
+    case 'addVia':
+      if (arrivedT !== null)
+        return changeStops([pointOf('destination', errand.place, errand.place.label)], at);
+      return changeStops(pointsWith(guide.route, errand.place, place.progressM, stopsDone), at);
+    case 'skipStop':
+      return at.isOnline ? changeStops(ahead.slice(1), at) : keepLineWith(ahead.slice(1, -1), at);
+  }
+}

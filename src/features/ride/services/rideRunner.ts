@@ -1,0 +1,70 @@
+import type { Fix } from '@core/model';
+import { NO_STREAK } from '@core/reroute';
+
+import { RideCore } from './rideRunner.core';
+import type { Errand } from './rideRunner.errands';
+import { RideRouting } from './rideRunner.routing';
+import type { CreateRideRunner } from './rideRunner.types';
+
+/** What was due at a fix this old is no longer said. */
+const PAST_AFTER_S = 10;
+
+/** Feeds fixes to guidance and carries out its effects. It needs neither React nor timers. */
+export const createRideRunner: CreateRideRunner = (deps, start) => {
+  const ride = new RideCore(deps, start);
+  const routing = new RideRouting(ride, Boolean(start.isSimulated));
+  // The phone's clock and the fixes' may disagree, so age is counted from the promptest fix so far.
+  let leastLagS = Infinity;
+
+  async function change(act: () => Promise<void> | undefined | void, t?: number): Promise<void> {
+    if (ride.state.isFinished) return;
+    await Promise.all([act(), routing.review(t), ride.publish()]);
+  }
+
+  const wish = (errand: Errand): Promise<void> => change(() => routing.begin(errand));
+
+  function feed(fixes: readonly Fix[], nowS?: number): Promise<void> {
+    const inOrder = fixes.filter(({ t }) => Number.isFinite(t)).sort((a, b) => a.t - b.t);
+    const newestT = inOrder.at(-1)?.t;
+    if (newestT === undefined) return Promise.resolve();
+    if (nowS !== undefined) leastLagS = Math.min(leastLagS, nowS - newestT);
+    const t = nowS === undefined ? newestT : nowS - leastLagS;
+    const { cueDistancesM } = deps.settings();
+    return change(() => {
+      for (const fix of inOrder) ride.dispatch({ type: 'fix', fix, cueDistancesM }, t - fix.t > PAST_AFTER_S);
+    }, t);
+  }
+
+  function tick(nowS: number): Promise<void> {
+    const t = nowS - (Number.isFinite(leastLagS) ? leastLagS : 0);
+    return change(() => ride.dispatch({ type: 'tick', t }), t);
+  }
+
+  return {
+    view: () => ride.view(),
+    snapshot: () => ride.snapshot(),
+    track: () => ride.track,
+    feed,
+    tick,
+    pause: () => change(() => ride.dispatch({ type: 'pause' })),
+    resume: () => change(() => ride.dispatch({ type: 'resume' })),
+    stop: () =>
+      change(() => {
+        deps.voice.silence();
+        ride.dispatch({ type: 'stop' });
+      }),
+    retry: () => change(() => routing.retry()),
+    changeStops: async (points) => (points.length > 0 ? wish({ kind: 'changeStops', points }) : undefined),
+    addVia: (place) => wish({ kind: 'addVia', place }),
+    skipStop: async () =>
+      ride.state.stopsDone < ride.state.guide.stops.length ? wish({ kind: 'skipStop' }) : undefined,
+    backToStart: () => wish({ kind: 'backToStart' }),
+    connectionChanged: () =>
+      change(() => {
+        if (!deps.isOnline() || !ride.failure) return undefined;
+        ride.streak = NO_STREAK;
+        return routing.retry();
+      }),
+    takeRefined: (route) => change(() => routing.takeRefined(route)),
+  };
+};

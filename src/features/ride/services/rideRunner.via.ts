@@ -1,0 +1,44 @@
+import { finish, type Job } from '@core/job';
+import type { Address, Route, RoutePoint, RouteStamp } from '@core/model';
+import { keepsItsLine, planSideTrip, pointOf, pointsWith, withSideTrip } from '@core/reroute';
+
+/** Asks the router for one route through some points. */
+export type Plan = (points: RoutePoint[]) => Promise<Route>;
+
+export type RunJob = <Result>(job: Job<Result>) => Promise<Result>;
+
+export const runAtOnce: RunJob = async (job) => finish(job);
+
+/** A router's line in place of a route's own, under that route's name and with its waypoints. */
+export const inPlaceOf = ({ id, createdAt, name, waypoints }: Route, planned: Route): Route => ({
+  ...planned,
+  id,
+  createdAt,
+  name,
+  waypoints,
+});
+
+export async function takeSideTrip(
+  route: Route,
+  place: Address,
+  fromM: number,
+  plan: Plan,
+  run: RunJob,
+): Promise<Route> {
+  const trip = planSideTrip(route, place, fromM);
+  return run(withSideTrip(route, trip, trip.points && (await plan(trip.points))));
+}
+
+/** Before a ride: a planned route is planned again through the place, and any other gets a side trip to it. */
+export async function routeVia(
+  route: Route,
+  place: Address,
+  fromM: number,
+  plan: Plan,
+  stamp: RouteStamp,
+  run = runAtOnce,
+): Promise<Route> {
+  if (keepsItsLine(route)) return { ...(await takeSideTrip(route, place, fromM, plan, run)), ...stamp };
+  const start = route.vias[0] ?? pointOf('start', route.points[0]);
+  return { ...inPlaceOf(route, await plan([start, ...pointsWith(route, place, fromM, 0)])), ...stamp };
+}
