@@ -96,9 +96,14 @@ export interface MapSourceProps {
   onPress?: (id: string) => void;
 }
 
+export const MARKER_RANK = { direction: 1, landmark: 2, pin: 3, rider: 4 } as const;
+
 export interface MapMarkerProps {
   place: LatLon;
-  label: string;
+  /** Without one it is decoration. */
+  label?: string;
+  /** A higher one lies on top. */
+  rank: keyof typeof MARKER_RANK;
   onPress?: () => void;
   children: ReactElement;
 }

@@ -13,6 +13,7 @@ import type { LatLon, Waypoint } from '@core/model';
 import { demoBackdrop } from '@shared/demo';
 import { darkMapColors, lightMapColors, useIsDark } from '@shared/design';
 
+import { DirectionMarks } from './DirectionMarks';
 import { Landmarks } from './Landmarks';
 import { MapNotes } from './MapNotes';
 import { MapSource } from './MapSource';
@@ -122,6 +123,7 @@ export function MapCanvas({
           onPressWaypoint={setTapped}
           onPressPlace={onPressPin}
         />
+        {route && !lines.isRiding ? <DirectionMarks path={route} /> : null}
         {routePins.map((pin) => (
           <PinMarker key={pin.id} pin={pin} />
         ))}

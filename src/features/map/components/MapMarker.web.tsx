@@ -1,16 +1,14 @@
 import { Marker, type MarkerInstance } from '@vis.gl/react-maplibre';
 import { type ReactElement, useEffect, useRef } from 'react';
 
-import type { MapMarkerProps } from '../types';
+import { type MapMarkerProps, MARKER_RANK } from '../types';
 
-const PASSIVE = { pointerEvents: 'none' } as const;
-
-export function MapMarker({ place, label, onPress, children }: MapMarkerProps): ReactElement {
+export function MapMarker({ place, label, rank, onPress, children }: MapMarkerProps): ReactElement {
   const marker = useRef<MarkerInstance>(null);
   const role = onPress ? 'button' : 'img';
   useEffect(() => {
-    marker.current?.getElement().setAttribute('role', role);
-    marker.current?.getElement().setAttribute('aria-label', label);
+    const attributes = { role, ariaLabel: label ?? null, ariaHidden: String(!label) };
+    Object.assign(marker.current?.getElement() ?? {}, attributes);
   }, [role, label]);
   return (
     <Marker
@@ -18,7 +16,7 @@ export function MapMarker({ place, label, onPress, children }: MapMarkerProps): 
       longitude={place.lon}
       latitude={place.lat}
       subpixelPositioning
-      style={onPress ? undefined : PASSIVE}
+      style={{ zIndex: MARKER_RANK[rank], pointerEvents: onPress ? 'auto' : 'none' }}
       onClick={({ originalEvent }) => {
         originalEvent.stopPropagation();
         onPress?.();

@@ -5,7 +5,7 @@ import type { LatLon } from '@core/model';
 import { t } from '@shared/i18n';
 
 import type { MapSurfaceProps } from '../types';
-import { OPENING_VIEW } from '../utils/camera.utils';
+import { openingOf } from '../utils/camera.utils';
 
 // A tile or glyph that cannot be had leaves a blank, which is normal without a connection.
 LogManager.onLog(
@@ -24,11 +24,7 @@ export function MapSurface({
   children,
 }: MapSurfaceProps): ReactElement {
   const camera = useRef<CameraRef>(null);
-  const [openingView] = useState(() =>
-    move
-      ? { center: move.center, zoom: move.zoom, bearing: move.bearing, padding: move.padding }
-      : OPENING_VIEW,
-  );
+  const [openingView] = useState(openingOf(move));
   // The camera throws until the native view exists.
   const [isLoaded, setIsLoaded] = useState(false);
 

@@ -13,7 +13,7 @@ import { useLongPress } from '../hooks/useLongPress';
 import { BASE_SOURCE } from '../services/baseMap.style';
 import { readMapFile } from '../services/mapFile.service';
 import type { MapPose, MapSurfaceProps } from '../types';
-import { OPENING_VIEW } from '../utils/camera.utils';
+import { openingOf } from '../utils/camera.utils';
 
 const STORED = 'stored://';
 
@@ -50,7 +50,7 @@ export function MapSurface({
   children,
 }: MapSurfaceProps): ReactElement {
   const [map, setMap] = useState<maplibre.Map | null>(null);
-  const [opening] = useState({ ...OPENING_VIEW, ...move });
+  const [opening] = useState(openingOf(move));
   const isOnline = useIsOnline();
   const longPress = useLongPress(({ lngLat }) => onLongPress?.(placeOf(lngLat)));
 

@@ -27,7 +27,12 @@ export function PinMarker({
   const styles = useStyles();
   const size = isSmall ? 26 : 32;
   return (
-    <MapMarker place={pin} label={pin.label} onPress={onPress && (() => onPress(pin.id))}>
+    <MapMarker
+      place={pin}
+      label={pin.label}
+      rank={isSmall ? 'landmark' : 'pin'}
+      onPress={onPress && (() => onPress(pin.id))}
+    >
       <View style={[styles.target, hasCaption && styles.captioned]}>
         <View style={[styles.badge, { width: size, height: size, backgroundColor: usePalette()[pin.color] }]}>
           {pin.icon ? <Icon name={pin.icon} size={size * 0.58} color="white" /> : null}

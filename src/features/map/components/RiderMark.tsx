@@ -42,7 +42,7 @@ function RiderSymbol({ rider: { courseDeg }, mapBearingDeg }: RiderMarkProps): R
 
 export function RiderOnMap(props: RiderMarkProps): ReactElement {
   return (
-    <MapMarker place={useGlide(props.rider)} label={t('map.rider')}>
+    <MapMarker place={useGlide(props.rider)} label={t('map.rider')} rank="rider">
       <RiderSymbol {...props} />
     </MapMarker>
   );

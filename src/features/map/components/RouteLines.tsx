@@ -7,7 +7,7 @@ import { usePalette } from '@shared/design';
 import { MapSource } from './MapSource';
 import { useGeoJson } from '../hooks/useGeoJson';
 import { useSteadyList } from '../hooks/useSteadyList';
-import { lineLayers, otherRouteLayers, routeHeadLayers, routeLayers } from '../services/appLayers.style';
+import { casedLine, lineLayers, otherRouteLayers, routeLayers } from '../services/appLayers.style';
 import type { MapLine } from '../types';
 import { NOTHING, pathsGeoJson, routeGeoJson, routeHeadAt } from '../utils/geoJson.utils';
 
@@ -23,7 +23,6 @@ export interface RouteLinesProps {
   lines?: readonly MapLine[];
 }
 
-/** Every source is always there, in this order, so that the layers stack the same whatever arrives first. */
 export function RouteLines({
   route,
   isRiding = false,
@@ -75,7 +74,7 @@ export function RouteLines({
   const layers = useMemo(
     () => ({
       others: otherRouteLayers(palette),
-      head: routeHeadLayers(palette, isRiding),
+      head: casedLine('route-head', palette, isRiding),
       extras: lineLayers(isRiding),
     }),
     [palette, isRiding],

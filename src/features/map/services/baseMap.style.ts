@@ -8,9 +8,13 @@ import type { Expression } from '../types';
 /** The one font that both the service's light and dark styles use, so every download holds it. */
 export const LABEL_FONT = 'Noto Sans Regular';
 
-/** Invisible layers, before which the app inserts its own. */
-export const BELOW_BASE_MAP = 'below-base-map';
-export const BELOW_LABELS = 'below-labels';
+/** From the bottom up. All but the backdrop lie between the roads and their names. */
+const LINE_SLOTS = ['others', 'ridden', 'casing', 'route', 'overlay'] as const;
+
+export type Slot = 'backdrop' | (typeof LINE_SLOTS)[number];
+
+/** The app's layers are put before invisible ones, because Android adds them back in any order to a new style. */
+export const slotId = (slot: Slot): string => `slot-${slot}`;
 
 export const BASE_SOURCE = 'openmaptiles';
 const MOTORWAYS = ['motorway', 'trunk'];
@@ -163,8 +167,8 @@ function labelLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-const anchor = (id: string): LayerSpecification => ({
-  id,
+const anchor = (slot: Slot): LayerSpecification => ({
+  id: slotId(slot),
   type: 'background',
   layout: { visibility: 'none' },
 });
@@ -180,17 +184,17 @@ export function baseMapStyle(address: TileAddress | null, colors: MapColors): St
     paint: { 'background-color': colors.land },
   };
   if (!address)
-    return { version: 8, sources: {}, layers: [land, anchor(BELOW_BASE_MAP), anchor(BELOW_LABELS)] };
+    return { version: 8, sources: {}, layers: [land, anchor('backdrop'), ...LINE_SLOTS.map(anchor)] };
   return {
     version: 8,
     glyphs: address.glyphTemplate,
     sources: { [BASE_SOURCE]: { type: 'vector', tiles: [address.tileTemplate], maxzoom: address.maxZoom } },
     layers: [
       land,
-      anchor(BELOW_BASE_MAP),
+      anchor('backdrop'),
       ...groundLayers(colors),
       ...wayLayers(colors),
-      anchor(BELOW_LABELS),
+      ...LINE_SLOTS.map(anchor),
       ...labelLayers(colors),
     ],
   };

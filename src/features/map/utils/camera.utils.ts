@@ -15,7 +15,14 @@ export interface Size {
   height: number;
 }
 
-export const OPENING_VIEW = { center: [10, 49] as [number, number], zoom: 3 };
+const CONTINENT = { center: [10, 49] as [number, number], zoom: 3 };
+const TOWN_ZOOM = 14;
+
+/** Where a map opens that is to make this move. */
+export const openingOf = (move: CameraMove | null): Partial<CameraMove> & typeof CONTINENT =>
+  move
+    ? { center: move.center, zoom: move.zoom ?? TOWN_ZOOM, bearing: move.bearing, padding: move.padding }
+    : CONTINENT;
 
 function leavingRoom({ top, right, bottom, left }: Insets, { width, height }: Size): Insets {
   const across = Math.min(1, (width * (1 - MIN_FREE_SHARE)) / (left + right || 1));

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { lineOf, pointAt, tileAt } from '@core/geometry';
+import { lineOf, nearestOnLine, pointAt, tileAt } from '@core/geometry';
 import { finish } from '@core/job';
 import { at, through } from '@test/support/plane';
 
 import { moveFor } from './camera.utils';
 import { routeGeoJson, routeHeadAt } from './geoJson.utils';
+import { directionsAlong } from './pins.utils';
 
 const linesIn = (geoJson, kind = 'line') =>
   JSON.parse(geoJson).features.filter(({ properties }) => properties.kind === kind);
@@ -93,4 +94,30 @@ describe('fitting a box', () => {
     expect(move.zoom).toBe(16);
     expect(move.padding.top + move.padding.bottom).toBeLessThan(size.height);
   });
+});
+
+test('a very long line is thinned, but keeps its corners, a turn back and a long halt', () => {
+  const corners = [
+    [0, 0],
+    [30_000, 0],
+    [30_000, 500],
+    [30_000, 0],
+    [40_000, 0],
+  ];
+  const points = [...through(corners, 2), ...Array(600).fill(at(40_000, 0))];
+  const { coordinates } = linesIn(finish(routeGeoJson({ points, gaps: [] }, false)))[0].geometry;
+  expect(coordinates.length).toBeLessThan(points.length / 20);
+  const drawn = lineOf({ points: coordinates.map(([lon, lat]) => ({ lat, lon })), gaps: [] });
+  for (const corner of corners) expect(nearestOnLine(drawn, at(...corner)).offM).toBeLessThan(3);
+});
+
+test('direction marks lie on the line and point along it, however few points it has', () => {
+  const property = fc.property(fc.integer({ min: 2, max: 300 }), (count) => {
+    const points = Array.from({ length: count }, (_, index) => at(-index * 10, 0));
+    const marks = directionsAlong({ points, gaps: [] });
+    expect(
+      new Set(marks.map(({ bearingDeg, lat }) => `${Math.round(bearingDeg)} ${lat.toFixed(5)}`)),
+    ).toEqual(new Set(['270 47.00000']));
+  });
+  fc.assert(property, { seed: 3, numRuns: 60, examples: [[2], [3], [25]] });
 });

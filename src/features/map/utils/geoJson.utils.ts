@@ -1,9 +1,19 @@
-import { type Line, pointOnSegment, segmentAt } from '@core/geometry';
-import { finish, type Job, STEPS_PER_YIELD } from '@core/job';
+import { simplify } from '@turf/simplify';
+import type { LineString, Position } from 'geojson';
+
+import { type Line, METRES_PER_DEG, pointOnSegment, segmentAt } from '@core/geometry';
+import { finish, type Job } from '@core/job';
 import type { LatLon, Path } from '@core/model';
 
 /** While riding, the line is cut into pieces of so many segments, which a filter dims one by one. */
 const PIECE_SEGMENTS = 64;
+
+/** A map stalls while it takes in a line with more points, so such a line is thinned. */
+const THIN_ABOVE_POINTS = 20_000;
+/** Well within the width of the line at riding zoom. */
+const THIN_WITHIN_DEG = 1.5 / METRES_PER_DEG;
+
+const POINTS_PER_STEP = 256;
 
 type Properties = Record<string, string | number>;
 
@@ -22,16 +32,24 @@ const featureOf = (type: string, coordinates: string, properties: Properties): s
 
 const rounded = (deg: number): number => Math.round(deg * 1e6) / 1e6;
 
+const thinned = (coordinates: Position[]): Position[] =>
+  coordinates.length < 3
+    ? coordinates
+    : simplify<LineString>({ type: 'LineString', coordinates }, { tolerance: THIN_WITHIN_DEG, mutate: true })
+        .coordinates;
+
 /** Points `first` to `last` as one line, which goes on past 180° rather than back around the earth. */
 function* lineFeature(points: LatLon[], first: number, last: number, properties: Properties): Job<string> {
   const parts: string[] = [];
   let lon = points[first].lon;
-  for (let start = first; start <= last; start += STEPS_PER_YIELD) {
-    const positions = points.slice(start, Math.min(last + 1, start + STEPS_PER_YIELD)).map((point) => {
+  for (let start = first; start <= last; start += POINTS_PER_STEP) {
+    const positions = points.slice(start, Math.min(last + 1, start + POINTS_PER_STEP)).map((point) => {
       lon = point.lon + 360 * Math.round((lon - point.lon) / 360);
       return [rounded(lon), rounded(point.lat)];
     });
-    parts.push(JSON.stringify(positions).slice(1, -1));
+    parts.push(
+      JSON.stringify(points.length > THIN_ABOVE_POINTS ? thinned(positions) : positions).slice(1, -1),
+    );
     yield;
   }
   return featureOf('LineString', `[${parts.join(',')}]`, properties);

@@ -1,5 +1,5 @@
-import { distanceBetween, METRES_PER_DEG, metresPerDegLon } from '@core/geometry';
-import type { LatLon, Route } from '@core/model';
+import { bearingBetween, distanceBetween, METRES_PER_DEG, metresPerDegLon, moveBy } from '@core/geometry';
+import type { LatLon, Path, Route } from '@core/model';
 import { t } from '@shared/i18n';
 
 import type { MapPin, MapPose } from '../types';
@@ -26,6 +26,31 @@ export function routePinsOf({ points, vias }: Route): MapPin[] {
   if (distanceBetween(start, end) < SAME_PLACE_M)
     return [...stops, { ...startPin, label: t('map.startAndEnd') }];
   return [...stops, startPin, endPin];
+}
+
+/** Unevenly spread, so that those of an out-and-back do not fall on each other. */
+const DIRECTION_SHARES = [0.12, 0.37, 0.7];
+
+export interface Direction extends LatLon {
+  bearingDeg: number;
+}
+
+/** Each lies on the longest segment nearby, whose direction holds both close up and in an overview. */
+export function directionsAlong({ points, gaps }: Path): Direction[] {
+  const reach = Math.min(40, Math.floor(points.length / 25));
+  const lengthOf = (segment: number): number =>
+    gaps.includes(segment + 1) ? 0 : distanceBetween(points[segment], points[segment + 1]);
+  const segments = DIRECTION_SHARES.map((share) => {
+    const first = Math.floor(share * (points.length - 1)) - reach;
+    const nearby = Array.from({ length: 2 * reach + 1 }, (_, at) => first + at);
+    return nearby.reduce((longest, segment) => (lengthOf(segment) > lengthOf(longest) ? segment : longest));
+  });
+  return [...new Set(segments)]
+    .filter((segment) => points[segment + 1] && lengthOf(segment) > 0)
+    .map((segment) => {
+      const bearingDeg = bearingBetween(points[segment], points[segment + 1]);
+      return { ...moveBy(points[segment], lengthOf(segment) / 2, bearingDeg), bearingDeg };
+    });
 }
 
 export const metresPerDp = ({ center, zoom }: MapPose): number =>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { bytesOf, isActive, type OfflinePack, reachOf } from '@core/offline';
@@ -11,6 +11,8 @@ import { megabytesText, t, withCause } from '@shared/i18n';
 import { cancelDownload } from '../services/packDownload.service';
 import { removePack } from '../services/packKeeper.service';
 import { isPaused, limitText, markText, progressOf, reachText } from '../utils/packText.utils';
+
+const HEIGHT_DP = 390;
 
 interface DownloadSheetProps {
   pack: OfflinePack;
@@ -28,6 +30,7 @@ function adviceFor(pack: OfflinePack): string {
 
 export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): ReactElement {
   const { units } = useMeasures();
+  const heightPct = Math.min(95, (100 * HEIGHT_DP * useTextScale()) / useWindowDimensions().height);
   const isRunning = isActive(pack);
   const isFailed = pack.status === 'failed';
   const atM = isRunning ? progressOf(pack) : reachOf(pack);
@@ -43,7 +46,7 @@ export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): 
 
   return (
     <Portal>
-      <Sheet title={title} onClose={onClose} heightPct={useTextScale() > 1.3 ? 90 : 56}>
+      <Sheet title={title} onClose={onClose} heightPct={heightPct}>
         <View style={styles.body}>
           <View style={styles.figures}>
             <Text variant="strong">
