@@ -154,6 +154,16 @@ test('once the last pack is gone, the next one and the map both take the new add
   expect([app.packOf(crossing.id).tileTemplate, app.canDraw(crossing)]).toEqual([templateOf('week2'), true]);
 });
 
+test('records that have outlived the tile database hold no address', async () => {
+  await (await launchApp()).download(stage);
+  resetWorld();
+  world.build = 'week2';
+  const app = await launchApp();
+  await app.download(crossing);
+  await app.checkPack(stage.id);
+  expect([app.canDraw(crossing), app.status(stage)]).toEqual([true, 'No map yet · Tiles are missing']);
+});
+
 describe.each([
   ['19c. storage fills', 'Storage is full', () => (world.capacityBytes = usedBytes() + 50_100_000)],
   [

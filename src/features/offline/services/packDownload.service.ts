@@ -39,12 +39,13 @@ export function inTurn(work: () => Promise<void>): Promise<void> {
 }
 
 /** The address that stored tiles are filed under, which must not change while there are any. */
-export function pinnedAddress(): TileAddress | null {
+export async function pinnedAddress(): Promise<TileAddress | null> {
   const { address } = useTileAddress.getState();
-  const isUsed = allPacks().some(
+  const users = allPacks().filter(
     (pack) => pack.tileTemplate === address?.tileTemplate && tileCountOf(pack) > 0,
   );
-  return isUsed ? address : null;
+  const onDevice = users.length > 0 ? await packDriver.routeIds() : [];
+  return users.some(({ routeId }) => onDevice.includes(routeId)) ? address : null;
 }
 
 async function freshAddress(signal: AbortSignal): Promise<TileAddress> {
@@ -79,7 +80,7 @@ function causeOf(error: unknown): StopCause {
 }
 
 async function download(route: Route, queued: OfflinePack, signal: AbortSignal): Promise<void> {
-  const address = pinnedAddress() ?? (await freshAddress(signal));
+  const address = (await pinnedAddress()) ?? (await freshAddress(signal));
   const plan = await runInSlices(planPack(route, address.maxZoom), { signal });
   const { tileTemplate } = address;
   const canGoOn = queued.tileTemplate === tileTemplate && followsPlan(queued, plan);

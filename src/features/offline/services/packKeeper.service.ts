@@ -49,7 +49,7 @@ let retry: ReturnType<typeof setTimeout> | undefined;
 function refreshAddress(): void {
   clearTimeout(retry);
   inTurn(async () => {
-    if (useConnection.getState().isOnline && !pinnedAddress()) await adoptTileAddress();
+    if (useConnection.getState().isOnline && !(await pinnedAddress())) await adoptTileAddress();
   }).catch(() => {
     // The remembered address goes on working; only a map that has none needs another try.
     if (!useTileAddress.getState().address) retry = setTimeout(refreshAddress, RETRY_ADDRESS_MS);
