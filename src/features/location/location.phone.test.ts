@@ -140,6 +140,22 @@ describe('a ride’s fixes', () => {
     expect(seconds).toEqual([1]);
   });
 
+  it.each([
+    ['"always" is allowed', () => (gps.allows.always = false)],
+    ['location is switched on', () => (gps.isSwitchedOn = false)],
+  ])('reach the locked phone once %s in the middle of a ride', async (_, arrange) => {
+    arrange();
+    const onUpgrade = jest.fn();
+    expect(await beginRideFixes(onUpgrade)).not.toBe('background');
+    await settle();
+    Object.assign(gps, { isSwitchedOn: true, status: { whenInUse: 'granted', always: 'granted' } });
+    setAppState('active');
+    await settle();
+    setAppState('background');
+    await gps.report(at(1));
+    expect([seconds, gps.watches.size, onUpgrade.mock.calls.length]).toEqual([[1], 0, 1]);
+  });
+
   it('carry on without a question when the system wakes the app for them', async () => {
     gps.tasks.set('ride-fixes', {});
     setAppState('background');

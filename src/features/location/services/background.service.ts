@@ -23,9 +23,9 @@ export function defineBackgroundTask(onFixes: (fixes: Fix[]) => Promise<void>): 
 export const isWokenByTask = async (): Promise<boolean> =>
   AppState.currentState === 'background' && Location.hasStartedLocationUpdatesAsync(TASK);
 
-export async function askForAlways(): Promise<boolean> {
+export async function isAlwaysAllowed(mayAsk: boolean): Promise<boolean> {
   const { granted, canAskAgain } = await Location.getBackgroundPermissionsAsync();
-  return granted || (canAskAgain && (await Location.requestBackgroundPermissionsAsync()).granted);
+  return granted || (mayAsk && canAskAgain && (await Location.requestBackgroundPermissionsAsync()).granted);
 }
 
 export async function stopBackgroundFixes(): Promise<void> {

@@ -4,7 +4,7 @@ export function defineBackgroundTask(): void {}
 
 export const isWokenByTask = async (): Promise<boolean> => false;
 
-export const askForAlways = async (): Promise<boolean> => false;
+export const isAlwaysAllowed = async (): Promise<boolean> => false;
 
 export async function stopBackgroundFixes(): Promise<void> {}
 

@@ -3,17 +3,17 @@ import PQueue from 'p-queue';
 import type { Fix } from '@core/model';
 import { appInFront, isInFront } from '@shared/lifecycle';
 
-import { askForLocation } from '../store/whereaboutsStore';
+import { askForLocation, useWhereabouts } from '../store/whereaboutsStore';
 import type { FixReach } from '../types';
 import {
-  askForAlways,
   defineBackgroundTask,
+  isAlwaysAllowed,
   isWokenByTask,
   startBackgroundFixes,
   stopBackgroundFixes,
 } from './background.service';
 import { fixesAfter } from './fix.utils';
-import { watchFixes } from './watch.service';
+import { followAccess, watchFixes } from './watch.service';
 
 type FixHandler = (fixes: Fix[]) => Promise<void>;
 
@@ -58,25 +58,52 @@ export function defineFixTask(onFixes: FixHandler): void {
   defineBackgroundTask(deliver);
 }
 
-export async function endRideFixes(): Promise<void> {
-  round += 1;
+function endWatch(): void {
   stopWatching?.();
   stopWatching = null;
+}
+
+const isGranted = (): boolean => useWhereabouts.getState().access === 'granted';
+
+const startIfAllowed = async (ownRound: number, mayAsk: boolean): Promise<boolean> =>
+  isGranted() &&
+  ownRound === round &&
+  (await isAlwaysAllowed(mayAsk).catch(() => false)) &&
+  startOnceInFront(ownRound);
+
+/** Until the rider allows more, which they may do in the system's settings at any time. */
+function watchOnScreen(ownRound: number, onUpgrade: () => void): () => void {
+  let isTrying = false;
+  async function tryBackground(): Promise<void> {
+    if (isTrying) return;
+    isTrying = true;
+    const isStarted = await startIfAllowed(ownRound, false);
+    isTrying = isStarted;
+    if (!isStarted || ownRound !== round) return;
+    endWatch();
+    onUpgrade();
+  }
+  const stops = [watchFixes((fix) => void deliver([fix])), followAccess(() => void tryBackground())];
+  return () => stops.forEach((stop) => stop());
+}
+
+export async function endRideFixes(): Promise<void> {
+  round += 1;
+  endWatch();
   await switchTask(stopBackgroundFixes);
 }
 
-/** Asks for "always". Never rejects; after 'none', fixes still begin once the rider allows them. */
-export async function beginRideFixes(): Promise<FixReach> {
+/** Asks for "always", and never rejects. `onUpgrade` tells when a lesser reach has become 'background'. */
+export async function beginRideFixes(onUpgrade: () => void = () => {}): Promise<FixReach> {
   const own = ++round;
   newestT = -Infinity;
+  endWatch();
   if (await isWokenByTask().catch(() => false)) return 'background';
-  const isGranted = (await askForLocation()) === 'granted';
-  const isAlways = isGranted && own === round && (await askForAlways().catch(() => false));
+  await askForLocation();
+  const isStarted = await startIfAllowed(own, true);
   if (own !== round) return 'none';
-  if (!isAlways) await switchTask(stopBackgroundFixes);
-  const isStarted = isAlways && (await startOnceInFront(own));
-  if (own !== round) return 'none';
-  stopWatching?.();
-  stopWatching = isStarted ? null : watchFixes((fix) => void deliver([fix]));
-  return isStarted ? 'background' : isGranted ? 'foreground' : 'none';
+  if (isStarted) return 'background';
+  void switchTask(stopBackgroundFixes);
+  stopWatching = watchOnScreen(own, onUpgrade);
+  return isGranted() ? 'foreground' : 'none';
 }

@@ -35,13 +35,11 @@ function matchDemand(): void {
 }
 
 /** Access changes outside the app. Android's quick settings cover it without making it inactive. */
-function followAccess(): () => void {
-  const recheck = (): void => void checkAccess().then(matchDemand);
+export function followAccess(onChecked: () => void): () => void {
+  const recheck = (): void => void checkAccess().then(onChecked);
   const subscriptions = [AppState.addEventListener('change', (state) => state === 'active' && recheck())];
   if (Platform.OS === 'android') subscriptions.push(AppState.addEventListener('focus', recheck));
-  const unsubscribe = useWhereabouts.subscribe(
-    (now, before) => now.access !== before.access && matchDemand(),
-  );
+  const unsubscribe = useWhereabouts.subscribe((now, before) => now.access !== before.access && onChecked());
   recheck();
   return () => {
     subscriptions.forEach((subscription) => subscription.remove());
@@ -52,7 +50,7 @@ function followAccess(): () => void {
 /** One watch serves every listener, and runs only while there is one. */
 export function watchFixes(onFix: Listener = () => {}): () => void {
   listeners.add(onFix);
-  stopFollowingAccess ??= followAccess();
+  stopFollowingAccess ??= followAccess(matchDemand);
   matchDemand();
   const standing = latest && stillStanding(latest);
   if (standing) queueMicrotask(() => listeners.has(onFix) && onFix(standing));
