@@ -6,7 +6,7 @@ import { t } from '@shared/i18n';
 
 import { MapSource } from './MapSource';
 import { CAPTION_WIDTH, PinMarker } from './PinMarker';
-import { useGeoJson } from '../hooks/useGeoJson';
+import { useGeoJson } from '../hooks/useJobResult';
 import { useSteadyList } from '../hooks/useSteadyList';
 import { dotLayers } from '../services/appLayers.style';
 import type { MapPin, MapPose } from '../types';

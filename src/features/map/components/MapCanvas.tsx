@@ -11,7 +11,6 @@ import {
 import { distanceBetween } from '@core/geometry';
 import type { LatLon, Waypoint } from '@core/model';
 import { demoBackdrop } from '@shared/demo';
-import { darkMapColors, lightMapColors, useIsDark } from '@shared/design';
 
 import { DirectionMarks } from './DirectionMarks';
 import { Landmarks } from './Landmarks';
@@ -22,6 +21,7 @@ import { PinMarker } from './PinMarker';
 import { FollowedRider, RiderOnMap } from './RiderMark';
 import { RouteLines, type RouteLinesProps } from './RouteLines';
 import { useCameraMove } from '../hooks/useCameraMove';
+import { useMapColors } from '../hooks/useMapColors';
 import { backdropLayers } from '../services/appLayers.style';
 import { baseMapStyle } from '../services/baseMap.style';
 import { useTileAddress } from '../store/tileAddressStore';
@@ -69,7 +69,7 @@ export function MapCanvas({
   ...lines
 }: MapCanvasProps): ReactElement {
   const { route } = lines;
-  const colors = useIsDark() ? darkMapColors : lightMapColors;
+  const colors = useMapColors();
   const address = useTileAddress((tiles) => tiles.address);
   const mapStyle = useMemo(() => baseMapStyle(address, colors), [address, colors]);
   const backdrop = useMemo(() => backdropLayers(colors), [colors]);

@@ -5,7 +5,8 @@ import type { Route } from '@core/model';
 import { usePalette } from '@shared/design';
 
 import { MapSource } from './MapSource';
-import { useGeoJson } from '../hooks/useGeoJson';
+import { useGeoJson } from '../hooks/useJobResult';
+import { useMapColors } from '../hooks/useMapColors';
 import { useSteadyList } from '../hooks/useSteadyList';
 import { casedLine, lineLayers, otherRouteLayers, routeLayers } from '../services/appLayers.style';
 import type { MapLine } from '../types';
@@ -32,6 +33,7 @@ export function RouteLines({
   lines = [],
 }: RouteLinesProps): ReactElement {
   const palette = usePalette();
+  const colors = useMapColors();
   const isCut = progressM !== undefined;
   const shown = useSteadyList(route ? [route] : [], (one, other) => one.points === other.points).at(0);
   const others = useSteadyList(
@@ -68,8 +70,8 @@ export function RouteLines({
   );
   const firstBrightPiece = head?.firstBrightPiece ?? 0;
   const ownLayers = useMemo(
-    () => routeLayers(palette, isRiding, firstBrightPiece),
-    [palette, isRiding, firstBrightPiece],
+    () => routeLayers(palette, colors, isRiding, firstBrightPiece),
+    [palette, colors, isRiding, firstBrightPiece],
   );
   const layers = useMemo(
     () => ({

@@ -63,13 +63,18 @@ export const casedLine = (
 ];
 
 /** What is still to ride lies on top, so the way home stays bright where it shares the way out. */
-export function routeLayers(palette: Palette, isRiding: boolean, firstBrightPiece: number): AppLayer[] {
+export function routeLayers(
+  palette: Palette,
+  colors: MapColors,
+  isRiding: boolean,
+  firstBrightPiece: number,
+): AppLayer[] {
   const pieces = (are: '<' | '>='): Expression =>
     ['all', kindIs('line'), [are, ['get', 'piece'], firstBrightPiece]] as Expression;
   const gap = stroke('route-gap', 'ridden', palette.textMuted, 3, kindIs('gap'));
   return [
     { ...gap, paint: { ...gap.paint, 'line-dasharray': [0.1, 2] } },
-    stroke('route-ridden', 'ridden', palette.mutedLine, lineWidth(isRiding), pieces('<')),
+    stroke('route-ridden', 'ridden', colors.ridden, lineWidth(isRiding), pieces('<')),
     ...casedLine('route', palette, isRiding, pieces('>=')),
   ];
 }

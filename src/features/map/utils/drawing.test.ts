@@ -114,7 +114,7 @@ test('a very long line is thinned, but keeps its corners, a turn back and a long
 test('direction marks lie on the line and point along it, however few points it has', () => {
   const property = fc.property(fc.integer({ min: 2, max: 300 }), (count) => {
     const points = Array.from({ length: count }, (_, index) => at(-index * 10, 0));
-    const marks = directionsAlong({ points, gaps: [] });
+    const marks = finish(directionsAlong({ points, gaps: [] }));
     expect(
       new Set(marks.map(({ bearingDeg, lat }) => `${Math.round(bearingDeg)} ${lat.toFixed(5)}`)),
     ).toEqual(new Set(['270 47.00000']));

@@ -1,4 +1,13 @@
-import { bearingBetween, distanceBetween, METRES_PER_DEG, metresPerDegLon, moveBy } from '@core/geometry';
+import {
+  bearingAt,
+  distanceBetween,
+  measure,
+  METRES_PER_DEG,
+  metresPerDegLon,
+  pointAt,
+  segmentAt,
+} from '@core/geometry';
+import type { Job } from '@core/job';
 import type { LatLon, Path, Route } from '@core/model';
 import { t } from '@shared/i18n';
 
@@ -29,28 +38,28 @@ export function routePinsOf({ points, vias }: Route): MapPin[] {
 }
 
 /** Unevenly spread, so that those of an out-and-back do not fall on each other. */
-const DIRECTION_SHARES = [0.12, 0.37, 0.7];
+const DIRECTION_SHARES = [0.2, 0.42, 0.68];
 
 export interface Direction extends LatLon {
   bearingDeg: number;
 }
 
 /** Each lies on the longest segment nearby, whose direction holds both close up and in an overview. */
-export function directionsAlong({ points, gaps }: Path): Direction[] {
-  const reach = Math.min(40, Math.floor(points.length / 25));
-  const lengthOf = (segment: number): number =>
-    gaps.includes(segment + 1) ? 0 : distanceBetween(points[segment], points[segment + 1]);
+export function* directionsAlong(path: Path): Job<Direction[]> {
+  const line = yield* measure(path);
+  const { alongM, lengthM } = line;
+  const lengthOf = (segment: number): number => alongM[segment + 1] - alongM[segment];
   const segments = DIRECTION_SHARES.map((share) => {
-    const first = Math.floor(share * (points.length - 1)) - reach;
-    const nearby = Array.from({ length: 2 * reach + 1 }, (_, at) => first + at);
-    return nearby.reduce((longest, segment) => (lengthOf(segment) > lengthOf(longest) ? segment : longest));
+    let longest = segmentAt(line, (share - 0.03) * lengthM);
+    const last = Math.min(longest + 200, segmentAt(line, (share + 0.03) * lengthM));
+    for (let segment = longest; segment <= last; segment++)
+      if (lengthOf(segment) > lengthOf(longest)) longest = segment;
+    return longest;
   });
-  return [...new Set(segments)]
-    .filter((segment) => points[segment + 1] && lengthOf(segment) > 0)
-    .map((segment) => {
-      const bearingDeg = bearingBetween(points[segment], points[segment + 1]);
-      return { ...moveBy(points[segment], lengthOf(segment) / 2, bearingDeg), bearingDeg };
-    });
+  return (lengthM > 0 ? [...new Set(segments)] : []).map((segment) => {
+    const atM = alongM[segment] + lengthOf(segment) / 2;
+    return { ...pointAt(line, atM), bearingDeg: bearingAt(line, atM) };
+  });
 }
 
 export const metresPerDp = ({ center, zoom }: MapPose): number =>
