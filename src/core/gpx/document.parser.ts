@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isOnEarth } from '@core/geometry';
 import { type Job, STEPS_PER_YIELD } from '@core/job';
 import { GPX, type LatLngEle, Problem, type Waypoint } from '@core/model';
 
@@ -50,13 +51,17 @@ const FIELD_PATTERNS = {
   ele: /<(?:[\w.-]+:)?(?:ele(?:\s[^>]*)?>([^<]*)|extensions)/,
   time: /<(?:[\w.-]+:)?(?:time(?:\s[^>]*)?>([^<]*)|extensions)/,
 };
-const DECIMAL = /^\s*[+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?\s*$/i;
 const HAS_ZONE = /(?:z|[+-]\d\d:?\d\d)$/i;
 
-const positionSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+const positionSchema = z.custom<GpxPoint>((point) => isOnEarth(point as GpxPoint));
 
-/** Some programs write the decimal comma of their user's language. */
-const numberOf = (text = ''): number => (DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN);
+/** NaN unless the text is a decimal number. Some programs write it with the comma of their user's language. */
+function numberOf(text = ''): number {
+  const value = Number(text);
+  // `Number` also takes blanks and hexadecimals, and `parseFloat` any text after the number.
+  if (value === parseFloat(text)) return value;
+  return text.includes(',') ? numberOf(text.replaceAll(',', '.')) : NaN;
+}
 
 /** GPX times are in UTC even where they do not say so. */
 const secondsOf = (time: string): number => Date.parse(HAS_ZONE.test(time) ? time : `${time}Z`) / 1000;
@@ -180,7 +185,7 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
         found.creator ||= attributesOf(node).creator ?? '';
     }
     for (let index = 0; index < children.length; index++) {
-      if (!('#text' in children[index])) take(children[index], tag);
+      if (children[index]['#text'] === undefined) take(children[index], tag);
     }
   }
 

@@ -10,19 +10,27 @@ const OPTIONS: X2jOptions = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   parseTagValue: false,
+  trimValues: false,
   ignorePiTags: true,
   jPath: false,
-  htmlEntities: true,
   maxNestedTags: MAX_DEPTH,
+  // Cheaper than `removeNSPrefix`, which also splits every attribute's name.
+  transformTagName: (tag) => tag.slice(tag.indexOf(':') + 1),
+  // Leaves the value as it is, without a look at whether it is a number.
+  attributeValueProcessor: () => undefined,
 };
 
-const fullParser = new XMLParser({ ...OPTIONS, trimValues: false });
-// Twice as fast, because it hands over what is inside a point as one text.
-const quickParser = new XMLParser({ ...OPTIONS, stopNodes: ['*.trkpt', '*.rtept'] });
-/** Comments, CDATA, character references and shaping points can all hide inside a point. */
-const NEEDS_FULL_PARSER = /<!|&#|rpt\s/;
+const fullParser = new XMLParser({ ...OPTIONS, htmlEntities: true });
+// Twice as fast, because it hands over what is inside a point as one text. "*." does not match at the top.
+const quickParser = new XMLParser({
+  ...OPTIONS,
+  processEntities: false,
+  stopNodes: ['trkpt', 'rtept', '*.trkpt', '*.rtept'],
+});
+const INDENTATION = />\s+</g;
+/** Comments, CDATA, entities and Garmin's shaping points. */
+const NEEDS_FULL_PARSER = ['<!', '&', ':rpt', '<rpt'];
 
 export function parseFully(xml: string): XmlNode[] {
   try {
@@ -35,9 +43,9 @@ export function parseFully(xml: string): XmlNode[] {
 
 /** A point in the result holds either its elements or, as its only child, their unparsed text. */
 export function parseSlice(xml: string): XmlNode[] {
-  if (NEEDS_FULL_PARSER.test(xml)) return parseFully(xml);
+  if (NEEDS_FULL_PARSER.some((mark) => xml.includes(mark))) return parseFully(xml);
   try {
-    return quickParser.parse(xml);
+    return quickParser.parse(xml.replace(INDENTATION, '><'));
   } catch {
     // The slice ends inside a point, or is damaged.
     return parseFully(xml);
