@@ -1,7 +1,8 @@
 export { coordinatesText, readCoordinates } from './coordinates';
 export { hintAt, type HintedLine } from './hints';
+export { headingOfLoop, pointsAround } from './loopShape';
 export { isNearDuplicate } from './overlap';
-export { findRoundTrips, headingOfLoop } from './roundTrips';
+export { findRoundTrips } from './roundTrips';
 export { linkIn, type LinkPlace, readRouteLink } from './routeLinks';
 export { asRoutePoints, kindAt, loopPoints } from './routePoints';
 export { cutSpurs } from './spurs';

@@ -3,6 +3,7 @@ import { type Job, STEPS_PER_YIELD } from '@core/job';
 import type { LatLon } from '@core/model';
 
 import { hintAt, type HintedLine } from './hints';
+import { placeKey } from './loopShape';
 
 /** A lobe shorter than this only turns the rider round, as a block or a car park does. */
 const MIN_LOBE_M = 1500;
@@ -18,8 +19,6 @@ interface Step {
   alongM: number;
   sweptM2: number;
 }
-
-const keyOf = ({ lat, lon }: LatLon): string => `${lat},${lon}`;
 
 /** The signed area of the triangle between the origin and a segment. */
 function sweptBy(origin: LatLon, from: LatLon, to: LatLon): number {
@@ -41,17 +40,17 @@ function* stepsWithoutSpurs(points: readonly LatLon[]): Job<Step[]> {
   };
 
   const steps: Step[] = [{ index: 0, leavesAt: 0, alongM: 0, sweptM2: 0 }];
-  const stepByPlace = new Map([[keyOf(points[0]), 0]]);
+  const stepByPlace = new Map([[placeKey(points[0]), 0]]);
   for (let index = 1; index < points.length; index++) {
     const last = steps[steps.length - 1];
     const alongM = last.alongM + distanceBetween(points[index - 1], points[index]);
     const step = { index, leavesAt: index, alongM, sweptM2: last.sweptM2 + sweeps[index] };
-    const earlier = stepByPlace.get(keyOf(points[index]));
+    const earlier = stepByPlace.get(placeKey(points[index]));
     if (earlier !== undefined && isSpur(steps[earlier], step)) {
-      for (const cut of steps.splice(earlier + 1)) stepByPlace.delete(keyOf(points[cut.index]));
+      for (const cut of steps.splice(earlier + 1)) stepByPlace.delete(placeKey(points[cut.index]));
       steps[earlier].leavesAt = index;
     } else {
-      stepByPlace.set(keyOf(points[index]), steps.length);
+      stepByPlace.set(placeKey(points[index]), steps.length);
       steps.push(step);
     }
     if (index % STEPS_PER_YIELD === 0) yield;

@@ -1,5 +1,8 @@
+import { moveBy, RADIANS_PER_DEG } from '@core/geometry';
+import type { LatLon } from '@core/model';
+
 /** Two corners at `reachM` from the start, either side of a bearing. */
-export interface Triangle {
+interface Triangle {
   bearingDeg: number;
   halfAngleDeg: number;
   reachM: number;
@@ -14,21 +17,21 @@ export interface Attempt extends Triangle {
 const USUAL_DETOUR = 1.3;
 const [MIN_DETOUR, MAX_DETOUR] = [0.8, 2.2];
 
-/** Each try moves the corners sideways too, since a corner that snaps to the same road gives the same loop. */
-const SHAPES = [
-  { turnDeg: 0, halfAngleDeg: 30 },
-  { turnDeg: 0, halfAngleDeg: 30 },
-  { turnDeg: 15, halfAngleDeg: 35 },
-  { turnDeg: -15, halfAngleDeg: 35 },
-  { turnDeg: 0, halfAngleDeg: 50 },
-  { turnDeg: 25, halfAngleDeg: 22 },
-  { turnDeg: -25, halfAngleDeg: 22 },
-  { turnDeg: 20, halfAngleDeg: 50 },
-  { turnDeg: -20, halfAngleDeg: 50 },
-  { turnDeg: 0, halfAngleDeg: 18 },
+/** The second try only rescales. Later ones move sideways, since corners that snap alike give the same loop. */
+const SHAPES: [turnDeg: number, halfAngleDeg: number][] = [
+  [0, 30],
+  [0, 30],
+  [30, 30],
+  [-30, 30],
+  [0, 55],
+  [45, 30],
+  [-45, 30],
+  [25, 50],
+  [-25, 50],
+  [0, 18],
 ];
 
-const perimeterPerReach = (halfAngleDeg: number): number => 2 + 2 * Math.sin((halfAngleDeg * Math.PI) / 180);
+const perimeterPerReach = (halfAngleDeg: number): number => 2 + 2 * Math.sin(halfAngleDeg * RADIANS_PER_DEG);
 
 const detoursOf = (attempts: readonly Attempt[]): number[] =>
   attempts.flatMap(({ lengthM, reachM, halfAngleDeg }) =>
@@ -47,7 +50,7 @@ export function nextTriangle(
   own: readonly Attempt[],
   all: readonly Attempt[],
 ): Triangle {
-  const { turnDeg, halfAngleDeg } = SHAPES[own.length % SHAPES.length];
+  const [turnDeg, halfAngleDeg] = SHAPES[own.length % SHAPES.length];
   const [ownDetours, allDetours] = [detoursOf(own), detoursOf(all)];
   const detour = geometricMean(
     ownDetours.length > 0 ? ownDetours : [USUAL_DETOUR, USUAL_DETOUR, ...allDetours],
@@ -58,3 +61,6 @@ export function nextTriangle(
     reachM: lengthM / detour / perimeterPerReach(halfAngleDeg),
   };
 }
+
+export const cornersOf = (start: LatLon, { bearingDeg, halfAngleDeg, reachM }: Triangle): LatLon[] =>
+  [-halfAngleDeg, halfAngleDeg].map((asideDeg) => moveBy(start, reachM, bearingDeg + asideDeg));

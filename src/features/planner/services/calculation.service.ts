@@ -1,6 +1,5 @@
-import { lineOf, pointAt } from '@core/geometry';
 import { type Address, Problem, type Route, type RoutePoint } from '@core/model';
-import { asRoutePoints, coordinatesText, loopPoints } from '@core/planning';
+import { asRoutePoints, coordinatesText, loopPoints, pointsAround } from '@core/planning';
 import { currentFix } from '@features/location';
 import { findVariants, offerSearch } from '@features/routing';
 import { port } from '@shared/ports';
@@ -10,8 +9,6 @@ import type { DraftPoint } from '../types';
 
 /** The golden section of the 120° between loops, so that no later search repeats an earlier one. */
 const NEXT_DIRECTIONS_DEG = 46;
-/** Enough points to hold a reversed loop to its roads. */
-const LOOP_SHAPING_POINTS = 10;
 
 let firstBearingDeg = Math.floor(Math.random() * 360);
 
@@ -52,9 +49,5 @@ export const recalculate = (route: Route, vias: RoutePoint[], isLoop = false): P
 /** A planned route or round trip the other way round, which one-way streets may change. */
 export function recalculateReversed(route: Route): Promise<Route> {
   if (route.source !== 'roundtrip') return recalculate(route, asRoutePoints([...route.vias].reverse()));
-  const line = lineOf(route);
-  const corners = Array.from({ length: LOOP_SHAPING_POINTS }, (_, index) =>
-    pointAt(line, line.lengthM * (1 - (index + 1) / (LOOP_SHAPING_POINTS + 1))),
-  );
-  return recalculate(route, loopPoints(route.vias[0], corners), true);
+  return recalculate(route, loopPoints(route.vias[0], pointsAround(route).reverse()), true);
 }

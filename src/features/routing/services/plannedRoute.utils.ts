@@ -1,15 +1,15 @@
 import { distanceBetween, type Line, measure, passesNear } from '@core/geometry';
 import { finish, type Job } from '@core/job';
 import { Problem, type Route, type RoutePoint, type RouteStamp } from '@core/model';
-import { cutSpurs, headingOfLoop, type HintedLine, isNearDuplicate } from '@core/planning';
+import { cutSpurs, headingOfLoop, type HintedLine, isNearDuplicate, kindAt } from '@core/planning';
 import { assembleRoute } from '@core/route';
 import { instructionsFromHints } from '@core/turns';
 import { t } from '@shared/i18n';
 import type { RouteOptions } from '@shared/ports';
 import { runInSlices } from '@shared/utils';
 
-/** A lake's or a village's centre may lie this far from a way. Beyond it, the route leads elsewhere. */
-const MAX_SNAP_M = 500;
+/** A farm, a summit or the middle of a lake may lie this far from a way. Beyond it, the route leads elsewhere. */
+const MAX_SNAP_M = 1500;
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
@@ -28,14 +28,19 @@ export const isPlanning = ({ onRoute, isLoop }: RouteOptions): boolean => Boolea
 export const runFor = async <Result>(options: RouteOptions, job: Job<Result>): Promise<Result> =>
   isPlanning(options) ? runInSlices(job, options) : finish(job);
 
+/** The index of the first point that a line does not come near, or -1. */
+export function firstMissed(line: Line, vias: RoutePoint[], withinM: number): number {
+  return vias.findIndex((via, index) => {
+    if (index === 0) return distanceBetween(via, line.points[0]) > withinM;
+    if (index === vias.length - 1) return distanceBetween(via, line.points[line.points.length - 1]) > withinM;
+    return passesNear(line, via, withinM).length === 0;
+  });
+}
+
 /** BRouter silently moves a point up to 60 km, to the nearest way that it knows. */
 function checkReached(line: Line, vias: RoutePoint[]): void {
-  if (distanceBetween(vias[0], line.points[0]) > MAX_SNAP_M) throw new Problem('routing.startNotMapped');
-  const missed = vias.slice(1, -1).findIndex((stop) => passesNear(line, stop, MAX_SNAP_M).length === 0);
-  if (distanceBetween(vias[vias.length - 1], line.points[line.points.length - 1]) > MAX_SNAP_M) {
-    throw new Problem('routing.destinationNotMapped');
-  }
-  if (missed >= 0 && line.lengthM > 0) throw new Problem('routing.stopNotMapped', { number: missed + 1 });
+  const number = firstMissed(line, vias, MAX_SNAP_M);
+  if (number >= 0) throw new Problem(`routing.${kindAt(number, vias.length)}NotMapped`, { number });
 }
 
 function viasOf({ points: line }: HintedLine, { points, isLoop }: RouteRequest): RoutePoint[] {
@@ -60,7 +65,7 @@ export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Rout
   const { points, hints } = isLoop ? yield* cutSpurs(routed) : routed;
   const line = yield* measure({ points, gaps: [] });
   const vias = viasOf(routed, request);
-  checkReached(line, vias);
+  checkReached(line, line.lengthM > 0 ? vias : [vias[0], vias[vias.length - 1]]);
   if (line.lengthM === 0) throw new Problem(isLoop ? 'routing.noLoop' : 'routing.samePoint');
   return yield* assembleRoute({
     ...stamp,

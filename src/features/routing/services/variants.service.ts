@@ -1,9 +1,14 @@
-import { type RoutePoint, ROUTING, type Variant, type VariantKey } from '@core/model';
-import { findRoundTrips, loopPoints } from '@core/planning';
+import { lineOf } from '@core/geometry';
+import { type Route, type RoutePoint, ROUTING, type Variant, type VariantKey } from '@core/model';
+import { findRoundTrips, kindAt, loopPoints } from '@core/planning';
 import { explain, t, withCause } from '@shared/i18n';
 import type { Router } from '@shared/ports';
 import { runInSlices } from '@shared/utils';
 
+import { firstMissed } from './plannedRoute.utils';
+
+/** BRouter's own range for a point beside a way. */
+const REACHED_M = 250;
 const KEYS: VariantKey[] = ['A', 'B', 'C'];
 
 export interface VariantRequest {
@@ -15,7 +20,7 @@ export interface VariantRequest {
 
 export const planningFailure = (error: unknown): string => withCause(t('routing.unavailable'), error);
 
-/** Reports each variant as it arrives. Resolves with the reason why some are missing, if riders need one. */
+/** Reports each variant as it arrives. Resolves with what the rider should know about them, if anything. */
 export async function findVariants(
   router: Router,
   { points, profile, roundTrip }: VariantRequest,
@@ -25,11 +30,10 @@ export async function findVariants(
   let found = 0;
   const report = (variant: Omit<Variant, 'key'>): void => onVariant({ key: KEYS[found++], ...variant });
   if (!roundTrip) {
-    await router.route(points, profile, ROUTING.alternatives, {
-      signal,
-      onRoute: (route) => report({ route }),
-    });
-    return null;
+    const onRoute = (route: Route): void => report({ route });
+    const [first] = await router.route(points, profile, ROUTING.alternatives, { signal, onRoute });
+    const number = firstMissed(lineOf(first), points, REACHED_M);
+    return number < 0 ? null : t(`routing.fallsShort.${kindAt(number, points.length)}`, { number });
   }
 
   const [start] = points;

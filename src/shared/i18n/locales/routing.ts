@@ -3,6 +3,11 @@ export const en = {
   startNotMapped: 'There is no road or path near the start. Move it closer to one.',
   destinationNotMapped: 'There is no road or path near the destination. Move it closer to one.',
   stopNotMapped: 'There is no road or path near stop {{number}}. Move it closer to one.',
+  fallsShort: {
+    start: 'No way leads right to the start, so the route begins at the nearest one.',
+    stop: 'No way leads right to stop {{number}}, so the route passes on the nearest one.',
+    destination: 'No way leads right to the destination, so the route ends at the nearest one.',
+  },
   noData: 'The routing service has no map data for one of these places.',
   notConnected: 'No way that bicycles may use connects these places. Move one of them.',
   tooLong: 'The search took too long. Add a stop or plan a shorter route.',
@@ -33,6 +38,11 @@ export const de: typeof en = {
   startNotMapped: 'In der Nähe des Starts gibt es keinen Weg. Setze ihn näher an einen Weg.',
   destinationNotMapped: 'In der Nähe des Ziels gibt es keinen Weg. Setze es näher an einen Weg.',
   stopNotMapped: 'In der Nähe von Stopp {{number}} gibt es keinen Weg. Setze ihn näher an einen Weg.',
+  fallsShort: {
+    start: 'Zum Start führt kein Weg, daher beginnt die Route am nächstgelegenen.',
+    stop: 'Zu Stopp {{number}} führt kein Weg, daher führt die Route über den nächstgelegenen.',
+    destination: 'Zum Ziel führt kein Weg, daher endet die Route am nächstgelegenen.',
+  },
   noData: 'Für einen dieser Orte hat der Routendienst keine Kartendaten.',
   notConnected: 'Zwischen diesen Orten gibt es keinen Weg für Fahrräder. Verschiebe einen davon.',
   tooLong: 'Die Suche hat zu lange gedauert. Füge einen Stopp hinzu oder plane eine kürzere Route.',
