@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useMeasures } from '@features/preferences';
 import { Text, Wrap } from '@shared/components';
 import { space } from '@shared/design';
-import { locale, t } from '@shared/i18n';
+import { monthText, t } from '@shared/i18n';
 
 import type { Month } from '../services/months.utils';
 
@@ -17,7 +17,7 @@ export function MonthHeading({ month }: MonthHeadingProps): ReactElement {
   return (
     <Wrap style={styles.row}>
       <Text variant="heading" role="heading">
-        {new Date(month.startedAt).toLocaleDateString(locale(), { month: 'long', year: 'numeric' })}
+        {monthText(Date.parse(month.startedAt))}
       </Text>
       {month.rideCount > 0 ? (
         <Text variant="label" color="textMuted">

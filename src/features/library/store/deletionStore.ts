@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { RouteSummary } from '@core/model';
 import { removePack } from '@features/offline';
-import { showToast } from '@shared/components';
+import { hideToast, showToast } from '@shared/components';
 import { t } from '@shared/i18n';
 import { attempt } from '@shared/savedList';
 import { savedRoutes } from '@shared/storage';
@@ -41,7 +41,7 @@ export function deleteWithUndo({ id, name }: RouteSummary): void {
   // Timers stop in the background, and the app may not come back.
   const leaving = AppState.addEventListener('change', (state) => {
     if (state !== 'background') return;
-    showToast(t('library.deleted', { name }));
+    hideToast();
     void settle(true);
   });
   setHidden(id, true);
