@@ -1,4 +1,6 @@
 // Usage: node tools/run.mjs tools/measure/loops.ts --router URL [--km 30] [--bearing 0] [--lats A,B] [--lons A,B]
+//        [--profile P] [--record FILE.jsonl]
+import { appendFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { distanceBetween, lineOf, pointAt, turnBetween } from '@core/geometry';
@@ -15,6 +17,7 @@ const { values } = parseArgs({
   options: {
     router: { type: 'string', default: '' },
     profile: { type: 'string', default: 'trekking' },
+    record: { type: 'string' },
     km: { type: 'string', default: '30' },
     bearing: { type: 'string', default: '0' },
     lats: { type: 'string', default: '49.43,49.48,49.53' },
@@ -30,6 +33,19 @@ function hasSpur(route: Route): boolean {
   return line.alongM.some((tipM) => mirrors(tipM, SPUR_M / 2) && mirrors(tipM, SPUR_M));
 }
 
+/** Appends one exchange, without the per-point tables that the app does not read. */
+async function record(file: string, url: string, reply: Response): Promise<void> {
+  const text = await reply.text();
+  const slim = (key: string, value: unknown): unknown =>
+    ['messages', 'times'].includes(key) ? undefined : value;
+  const exchange = {
+    query: new URL(url).search,
+    status: reply.status,
+    body: reply.ok ? JSON.parse(text) : text,
+  };
+  appendFileSync(file, `${JSON.stringify(exchange, slim)}\n`);
+}
+
 async function measureLoops(): Promise<void> {
   if (!values.router) throw new Error('Give the address of a BRouter with --router.');
   const roundTrip = { distanceKm: Number(values.km), firstBearingDeg: Number(values.bearing) };
@@ -40,9 +56,11 @@ async function measureLoops(): Promise<void> {
     );
   let requests = 0;
   const send = globalThis.fetch;
-  globalThis.fetch = (...request) => {
+  globalThis.fetch = async (url, options) => {
     requests++;
-    return send(...request);
+    const reply = await send(url, options);
+    if (values.record) await record(values.record, String(url), reply.clone());
+    return reply;
   };
 
   const totals = {

@@ -7,7 +7,7 @@ const ANGLE = new RegExp(
   String.raw`^${HEMISPHERE} ?([-+])?${NUMBER}(?: ?°(?: ?${NUMBER} ?(?:'(?: ?${NUMBER} ?"?)?)?)?)? ?${HEMISPHERE}$`,
 );
 /** Clearest first, because a comma may also be a decimal sign. */
-const SEPARATORS = [/ ?[;/] ?|, /g, / /g, /,/g, /(?=[NSEOW])/g];
+const SEPARATORS = [/ ?[;/] ?|, /g, / /g, /,/g];
 
 interface Angle {
   deg: number;
@@ -44,6 +44,7 @@ export function readCoordinates(pasted: string): LatLon | undefined {
     .replace(/[º˚]/g, '°')
     .replace(/[′’]/g, "'")
     .replace(/[″”]|''/g, '"')
+    .replace(/[NSEOW]/g, ' $& ')
     .replace(/[\s()[\]]+/g, ' ')
     .trim();
   // Two bare whole numbers are more likely a postcode and a house number.

@@ -27,7 +27,8 @@ interface Candidate<Loop extends Path = Path> {
 const apartDeg = (oneDeg: number, otherDeg: number): number => Math.abs(turnBetween(oneDeg, otherDeg));
 
 const isSameLoop = (one: Path, other: Path): boolean =>
-  Math.abs(lineOf(one).lengthM - lineOf(other).lengthM) < 1;
+  Math.abs(lineOf(one).lengthM - lineOf(other).lengthM) < 1 &&
+  apartDeg(headingOfLoop(one), headingOfLoop(other)) < 1;
 
 function* appraise<Loop extends Path>(loop: Loop): Job<Candidate<Loop>> {
   return { loop, headingDeg: headingOfLoop(loop), retraced: yield* retracedShare(loop) };

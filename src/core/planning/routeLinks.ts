@@ -17,7 +17,8 @@ export interface RouteLink {
 }
 
 /** Other sites offer profiles of their own, whose names tell what they are for. */
-const PROFILE_WORDS: [RegExp, Profile][] = [
+const PROFILE_WORDS: [RegExp, Profile | undefined][] = [
+  [/^(car|moped)/i, undefined],
   [/gravel|cxb|cross/i, 'gravel'],
   [/mtb|mountain/i, 'mtb'],
   [/(fast|road|renn).*low-?traffic/i, 'fastbike-lowtraffic'],
@@ -72,10 +73,12 @@ function readBRouterWeb(fields: URLSearchParams): RouteLink {
 
 function readOpenStreetMap(fields: URLSearchParams): LinkPlace[] {
   if (fields.has('mlat')) return [position(fields.get('mlat'), fields.get('mlon'))];
-  const routed = (fields.get('route') ?? '').split(';');
-  const ends = [routed[0] || fields.get('from'), routed.slice(1).at(-1) || fields.get('to')];
-  if (!ends.some(Boolean)) return [];
-  return [ends[0], ...routed.slice(1, -1), ends[1]].map((text) => positionOrWords(text ?? ''));
+  const routed = fields.get('route')?.split(';') ?? [];
+  const places = ['from', 'to'].map((end, index) => {
+    const [lat, lon] = (routed[index] ?? '').split(',');
+    return lat ? position(lat, lon) : positionOrWords(fields.get(end) ?? '');
+  });
+  return places.some((place) => 'lat' in place || place.query) ? places : [];
 }
 
 function readGeo(link: string): LinkPlace[] {

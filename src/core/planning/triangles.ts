@@ -16,6 +16,7 @@ export interface Attempt extends Triangle {
 /** Roads are about this much longer than the triangle, once spurs are cut. */
 const USUAL_DETOUR = 1.3;
 const [MIN_DETOUR, MAX_DETOUR] = [0.8, 2.2];
+const STEADY_WITHIN = 0.1;
 
 /** The second try only rescales. Later ones move sideways, since corners that snap alike give the same loop. */
 const SHAPES: [turnDeg: number, halfAngleDeg: number][] = [
@@ -33,12 +34,15 @@ const SHAPES: [turnDeg: number, halfAngleDeg: number][] = [
 
 const perimeterPerReach = (halfAngleDeg: number): number => 2 + 2 * Math.sin(halfAngleDeg * RADIANS_PER_DEG);
 
-const detoursOf = (attempts: readonly Attempt[]): number[] =>
-  attempts.flatMap(({ lengthM, reachM, halfAngleDeg }) =>
-    lengthM
-      ? Math.min(MAX_DETOUR, Math.max(MIN_DETOUR, lengthM / reachM / perimeterPerReach(halfAngleDeg)))
-      : [],
+/** An extreme detour is mostly one corner's bad luck. It is believed only when the next try repeats it. */
+function detoursOf(attempts: readonly Attempt[]): number[] {
+  const detours = attempts.flatMap(({ lengthM, reachM, halfAngleDeg }) =>
+    lengthM ? lengthM / reachM / perimeterPerReach(halfAngleDeg) : [],
   );
+  const isSteady =
+    detours.length > 1 && detours.every((detour) => Math.abs(detour / detours[0] - 1) < STEADY_WITHIN);
+  return isSteady ? detours : detours.map((detour) => Math.min(MAX_DETOUR, Math.max(MIN_DETOUR, detour)));
+}
 
 const geometricMean = (values: number[]): number =>
   values.reduce((product, value) => product * value, 1) ** (1 / values.length);

@@ -38,7 +38,7 @@ export const offerDraft = (draft: Draft, profile: string): Promise<void> =>
   });
 
 /** A new route through other points, with the profile and the waypoints of the old one. */
-export const recalculate = (route: Route, vias: RoutePoint[], isLoop = false): Promise<Route> =>
+const recalculate = (route: Route, vias: RoutePoint[], isLoop = false): Promise<Route> =>
   new Promise((resolve, reject) => {
     const onRoute = (found: Route): void => resolve({ ...found, waypoints: route.waypoints });
     port('router')

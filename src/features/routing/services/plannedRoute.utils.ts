@@ -1,6 +1,6 @@
 import { distanceBetween, type Line, measure, passesNear } from '@core/geometry';
 import { finish, type Job } from '@core/job';
-import { Problem, type Route, type RoutePoint, type RouteStamp } from '@core/model';
+import { type Path, Problem, type Route, type RoutePoint, type RouteStamp } from '@core/model';
 import { cutSpurs, headingOfLoop, type HintedLine, isNearDuplicate, kindAt } from '@core/planning';
 import { assembleRoute } from '@core/route';
 import { instructionsFromHints } from '@core/turns';
@@ -55,10 +55,8 @@ function viasOf({ points: line }: HintedLine, { points, isLoop }: RouteRequest):
 const tripName = ({ label }: RoutePoint): string =>
   label ? t('routing.nameTo', { place: label }) : t('routing.unnamed');
 
-function loopName(line: Line): string {
-  const heading = COMPASS[Math.round(headingOfLoop(line) / 45) % COMPASS.length];
-  return t('routing.loopName', { direction: t(`routing.direction.${heading}`) });
-}
+export const loopDirectionText = (loop: Path): string =>
+  t(`routing.direction.${COMPASS[Math.round(headingOfLoop(loop) / 45) % COMPASS.length]}`);
 
 export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Route> {
   const { profile, stamp, isLoop } = request;
@@ -69,7 +67,9 @@ export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Rout
   if (line.lengthM === 0) throw new Problem(isLoop ? 'routing.noLoop' : 'routing.samePoint');
   return yield* assembleRoute({
     ...stamp,
-    name: isLoop ? loopName(line) : tripName(vias[vias.length - 1]),
+    name: isLoop
+      ? t('routing.loopName', { direction: loopDirectionText(line) })
+      : tripName(vias[vias.length - 1]),
     source: isLoop ? 'roundtrip' : 'planned',
     profile,
     points,
