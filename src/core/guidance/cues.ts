@@ -2,7 +2,7 @@ import { climbAhead } from '@core/elevation';
 import { distanceBetween } from '@core/geometry';
 import { type Climb, CUES, type Instruction, type LatLon, type Route } from '@core/model';
 
-import { firstBeyond } from './guide';
+import { firstBeyond, gapNear, type Guide } from './guide';
 import type { Motion } from './motion';
 
 /** A turn stays the next one for this far, in case the progress is a little ahead of the rider. */
@@ -67,14 +67,14 @@ function chainFrom(instructions: Instruction[], first: number, apartM: number, m
   return instructions.slice(first, end);
 }
 
-export function cueFor(
-  route: Route,
+export function cueFor(guide: Guide,
   before: CueMemory,
   progressM: number,
   motion: Motion,
   distancesM: readonly number[],
 ): [CueMemory, Cue | null] {
-  const memory = { ...before, reachedM: Math.max(before.reachedM, progressM) };
+  const { route } = guide;
+ const memory = { ...before, reachedM: Math.max(before.reachedM, progressM) };
   let first = nextIndexOf(route, memory);
   const isMissed = (turn: Instruction): boolean =>
     turn.type !== 'arrive' && placeOf(turn) > memory.namedUpToM && placeOf(turn) - progressM < TOO_LATE_M;
@@ -82,6 +82,8 @@ export function cueFor(
   const next = route.instructions[first];
   const inM = placeOf(next) - progressM;
   if (next.type === 'arrive' || inM < TOO_LATE_M) return [memory, null];
+
+  if ((gapNear(guide, progressM)?.atM ?? Infinity) < placeOf(next)) return [{ ...memory, isCatchingUp: true }, null];
 
   const triggersM = triggersOf(distancesM, motion);
   const reached = triggersM.filter((triggerM) => inM <= triggerM).length;
@@ -107,7 +109,9 @@ export function cueFor(
     if (!unnamed || placeOf(unnamed) - progressM > 0.8 * apartM) return [memory, null];
   } else if (!isDue) return [memory, null];
   if (isLast) memory.namedUpToM = placeOf(turns[turns.length - 1]);
-  return [memory, { turns, inM, isLast }];
+  // A cue that is on time says the rider's own round figure.
+  const setM = distancesM.find((distanceM) => Math.abs(inM - distanceM) <= Math.max(7, distanceM / 20));
+  return [memory, { turns, inM: setM ?? inM, isLast }];
 }
 
 /** Keeps count for the next turn when new instructions have moved it a little. */

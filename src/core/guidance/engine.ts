@@ -98,7 +98,7 @@ function cue(
     if (!hasTurned && progressM - turnRoundAtM < TURN_ROUND.doneAfterM) return;
     state.cues = cuesFrom(progressM, state.cues.announcedTop);
   }
-  const [cues, due] = cueFor(route, state.cues, progressM, motion, distancesM);
+  const [cues, due] = cueFor(state.guide, state.cues, progressM, motion, distancesM);
   const climb = due || !motion.previous ? null : climbToAnnounce(route, cues, progressM);
   state.cues = climb ? { ...cues, announcedTop: route.points[climb.climb.endIdx] } : cues;
   if (due) effects.push({ type: 'cue', ...due });

@@ -5,6 +5,7 @@ import { ARRIVAL, type Route, type Waypoint } from '@core/model';
 import { isClosed, type StopMark, stopMarksOf } from '@core/reroute';
 
 const WAYPOINT_REACH_M = 300;
+const GAP_EDGE_M = 20;
 /** A recording often ends in a tangle where its rider stood; no more than this counts as one. */
 const LONGEST_TANGLE_M = 1000;
 
@@ -77,3 +78,7 @@ export function firstBeyond<Item>(
   }
   return low;
 }
+
+/** The next gap, which stays so for a few metres in case the progress has run over its edge. */
+export const gapNear = ({ gaps }: Guide, progressM: number): Guide['gaps'][number] | undefined =>
+  gaps[firstBeyond(gaps, progressM - GAP_EDGE_M, ({ atM }) => atM)];

@@ -1,5 +1,6 @@
-import { bearingAt, distanceBetween, passesNear, type Projection } from '@core/geometry';
+import { bearingAt, distanceBetween, type Line, passesNear, pointAt, type Projection } from '@core/geometry';
 import { OFF_ROUTE } from '@core/model';
+import { keepsItsLine } from '@core/reroute';
 
 import type { Guide } from './guide';
 import { agreementAt } from './matcher';
@@ -11,6 +12,7 @@ const LOOP_TAIL_M = 200;
 const EARLIER_PASS_BONUS_M = 15;
 const AGAINST_COURSE_M = 20;
 const NEARBY_M = 100;
+const TANGLE = { withinM: 100, stepM: 50, longestM: 10_000 } as const;
 /** How far a rider follows a distant pass before it is taken for a shortcut and not for a crossing. */
 const PROOF_M = 50;
 const TURNING_BACK_WITHIN_M = 300;
@@ -45,6 +47,24 @@ export function oppositePass(guide: Guide, place: Place, motion: Motion): number
     .sort((a, b) => Math.abs(a - progressM) - Math.abs(b - progressM))[0];
 }
 
+/** Whether a stretch only winds about on the spot, as a recording does where its rider had a rest. */
+function isTangle(line: Line, fromM: number, toM: number): boolean {
+  if (toM < fromM || toM - fromM > TANGLE.longestM) return false;
+  const spot = pointAt(line, fromM);
+  for (let atM = fromM; atM < toM; atM += TANGLE.stepM) {
+    if (distanceBetween(spot, pointAt(line, atM)) > TANGLE.withinM) return false;
+  }
+  return true;
+}
+
+/** On a way through stops, riding on along a later pass is leaving a stop out, and no cause for a warning. */
+export const isLeavingOutStop = ({ route, line, stops }: Guide, { leads, progressM }: Place, motion: Motion): boolean =>
+  !keepsItsLine(route) &&
+  leads.some(
+    ({ alongM }) =>
+      stops.some(({ atM }) => atM > progressM && atM < alongM) && agreementAt(line, alongM, motion.courseDeg) > 0.7,
+  );
+
 export function leadsNear({ line }: Guide, before: Lead[], { fix, previous }: Motion): Lead[] {
   const stepM = OFF_ROUTE.beyondM + (previous ? 1.5 * distanceBetween(previous, fix) : 0);
   return passesNear(line, fix, OFF_ROUTE.backWithinM).map(({ alongM }) => {
@@ -76,7 +96,7 @@ export function regainedPass(
     const agreement = agreementAt(line, alongM, courseDeg);
     if (isTentative && agreement > 0.5 && alongM < line.lengthM - LOOP_TAIL_M) return true;
     if (aheadM < -strayM - NEARBY_M || aheadM > 2 * strayM + NEARBY_M) {
-      return alongM - firstM >= PROOF_M && !isTurningBack;
+      return (alongM - firstM >= PROOF_M && !isTurningBack) || isTangle(line, progressM, alongM);
     }
     return aheadM < NEARBY_M || agreement > -0.5 || Math.abs(alongM - firstM) >= PROOF_M;
   };

@@ -2,7 +2,7 @@ import { distanceBetween } from '@core/geometry';
 import { OFF_ROUTE } from '@core/model';
 
 import type { Guide } from './guide';
-import { firstPass, leadsNear, oppositePass, regainedPass } from './joining';
+import { firstPass, isLeavingOutStop, leadsNear, oppositePass, regainedPass } from './joining';
 import { agreementAt, followGuesses, type Guess, type Sighting } from './matcher';
 import { accuracyOf, isWeak, type Motion } from './motion';
 import { hasJoined, type Place, placeAt } from './place';
@@ -46,7 +46,7 @@ function advance(guide: Guide, before: Place, motion: Motion, guesses: Guess[], 
   const progressM = steadied(guide, before, motion, guesses[0].alongM, sighting.rolledM);
   const hasLeapt =
     Math.abs(progressM - before.progressM) > Math.max(sighting.movedM, sighting.rolledM) + LEAP_M;
-  const place = { ...before, progressM, guesses, seen: { t, lat, lon }, strayM: 0, strikes: null };
+  const place = { ...before, progressM, guesses, seen: { t, lat, lon }, strayM: 0, strikes: null, leads: [] };
   place.isTentative &&= Math.abs(progressM - place.joinedAtM) < TENTATIVE_FOR_M;
   if (hasLeapt) return [{ ...place, extremeM: progressM, isWrongWay: false }, true];
 
@@ -115,6 +115,6 @@ export function locate(guide: Guide, before: Place, motion: Motion): Located {
     found = stray(guide, before, motion);
   }
   const [place, hasLeapt] = found;
-  const isAstray = !hasLeapt && !place.isOff && isClearlyOff(guide, place, motion, sighting);
+  const isAstray = !hasLeapt && !place.isOff && !isLeavingOutStop(guide, place, motion) && isClearlyOff(guide, place, motion, sighting);
   return isAstray ? [strike(place, motion), false] : found;
 }

@@ -1,5 +1,5 @@
 import { distanceBetween } from '@core/geometry';
-import { AUTO_PAUSE, type Fix, type TrackPoint } from '@core/model';
+import { AUTO_PAUSE, type Fix, type LatLon, type TrackPoint } from '@core/model';
 
 import type { GuidanceEffect } from './guidance.types';
 import { isWeak, type Motion, STILL_MPS } from './motion';
@@ -23,6 +23,8 @@ export interface Odometer {
   /** The latest fix that was taken in, and the latest track point. */
   fix: Fix | null;
   point: TrackPoint | null;
+  /** The place up to which the distance is counted. */
+  countedTo: LatLon | null;
   /** Since that point: the distance by measured speed, and the heights seen. */
   rolledM: number;
   heightSumM: number;
@@ -36,6 +38,7 @@ export const NEW_ODOMETER: Odometer = {
   movingTimeS: 0,
   fix: null,
   point: null,
+  countedTo: null,
   rolledM: 0,
   heightSumM: 0,
   heights: 0,
@@ -45,14 +48,12 @@ export const NEW_ODOMETER: Odometer = {
 
 type Recorded = [Odometer, GuidanceEffect[]];
 
-function addPoint(odometer: Odometer, { t, lat, lon }: Fix, stepM: number): Recorded {
+function addPoint(odometer: Odometer, { t, lat, lon }: Fix, stepM: number, countedTo: LatLon = { lat, lon }): Recorded {
   const { heightSumM, heights, isBroken, distanceM } = odometer;
   const point = heights > 0 ? { t, lat, lon, ele: heightSumM / heights } : { t, lat, lon };
   return [
     {
-      ...odometer,
-      point,
-      distanceM: distanceM + stepM,
+      ...odometer, point, countedTo, distanceM: distanceM + stepM,
       rolledM: 0,
       heightSumM: 0,
       heights: 0,
@@ -69,9 +70,9 @@ function withHeight(odometer: Odometer, { altitudeM }: Fix): Odometer {
 
 /** Ends a stretch of track at the latest fix. What follows adds neither time nor distance for the way there. */
 export function breakTrack(before: Odometer): Recorded {
-  const { fix, point } = before;
-  const stepM = fix && point && !before.isBroken ? distanceBetween(point, fix) : 0;
-  const [odometer, effects] = fix && stepM >= 1 ? addPoint(before, fix, stepM) : [before, []];
+  const { fix, point, countedTo } = before;
+  const stepM = fix && countedTo && !before.isBroken ? distanceBetween(countedTo, fix) : 0;
+  const [odometer, effects] = fix && fix.t !== point?.t && stepM >= 1 ? addPoint(before, fix, stepM) : [before, []];
   return [{ ...odometer, fix: null, rolledM: 0, heightSumM: 0, heights: 0, isBroken: true }, effects];
 }
 
@@ -104,12 +105,13 @@ export function record(before: Odometer, motion: Motion): Recorded {
   odometer.movingTimeS += wasRest ? Math.min(seconds, motion.intervalS, AUTO_PAUSE.seconds) : seconds;
   odometer.rolledM += (measuredSpeedMps ?? 0) * Math.min(seconds, OUTAGE.fromS);
 
-  const chordM = distanceBetween(odometer.point ?? fix, fix);
+  const reached = measuredSpeedMps === undefined && !isOutage ? motion.smoothed : fix;
+  const chordM = distanceBetween(odometer.countedTo ?? fix, reached);
   const spacingM = measuredSpeedMps === undefined ? SPACING_M.withoutSpeed : SPACING_M.withSpeed;
   if (chordM < spacingM || (measuredSpeedMps ?? Infinity) < STILL_MPS) return [odometer, first];
   // Noise lengthens every chord. Measured speed is free of that, and is used wherever it roughly agrees.
   const isRolled =
     measuredSpeedMps !== undefined && !isOutage && Math.abs(odometer.rolledM - chordM) < SPIKE.slackM;
-  const [added, effects] = addPoint(odometer, fix, isRolled ? odometer.rolledM : chordM);
+  const [added, effects] = addPoint(odometer, fix, isRolled ? odometer.rolledM : chordM, reached);
   return [added, [...first, ...effects]];
 }

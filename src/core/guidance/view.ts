@@ -1,4 +1,4 @@
-import { bearingBetween, pointAt, turnBetween } from '@core/geometry';
+import { bearingBetween, distanceBetween, pointAt, turnBetween } from '@core/geometry';
 import type { NavState, RoutePoint } from '@core/model';
 import { destinationOf } from '@core/reroute';
 
@@ -19,9 +19,9 @@ const GAP_NOTICE_M = 2000;
 function riderOf({ motion, place, guide: { line }, arrivedT }: GuidanceState): Rider | null {
   if (!motion) return null;
   const { fix, courseDeg } = motion;
-  const isOnLine = arrivedT === null && place.seen?.t === fix.t && place.guesses[0].offM <= SNAP_WITHIN_M;
-  if (!isOnLine) return { lat: fix.lat, lon: fix.lon, courseDeg };
   const { lat, lon } = pointAt(line, place.progressM);
+  const isOnLine = arrivedT === null && place.seen?.t === fix.t && distanceBetween(fix, { lat, lon }) <= SNAP_WITHIN_M;
+  if (!isOnLine) return { lat: fix.lat, lon: fix.lon, courseDeg };
   // The line's own direction keeps a track-up map calm, as long as the rider goes that way.
   const lineDeg = bearingBetween(
     pointAt(line, place.progressM - BEARING_SPAN_M / 2),

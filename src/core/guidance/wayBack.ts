@@ -2,7 +2,7 @@ import { bearingBetween, distanceBetween, pointOnSegment } from '@core/geometry'
 import type { LatLon } from '@core/model';
 import { entryOf, nearestAhead } from '@core/reroute';
 
-import { firstBeyond, type Guide } from './guide';
+import { gapNear, type Guide } from './guide';
 import { hasJoined, type Place } from './place';
 import type { WayBack } from './view.types';
 
@@ -10,8 +10,8 @@ const LOOK_BACK_M = 500;
 const AT_GAP_M = 50;
 
 /** The gap at whose edge the rider left the line. */
-export function gapAt({ gaps }: Guide, { progressM }: Place): Guide['gaps'][number] | undefined {
-  const gap = gaps[firstBeyond(gaps, progressM - 1, ({ atM }) => atM)];
+export function gapAt(guide: Guide, { progressM }: Place): Guide['gaps'][number] | undefined {
+  const gap = gapNear(guide, progressM);
   return gap && gap.atM - progressM < AT_GAP_M ? gap : undefined;
 }
 

@@ -44,7 +44,7 @@ export function* withSideTrip(route: Route, trip: SideTrip, way: Route | null): 
   const { stop, atM, leaveM, returnM } = trip;
   if (way) {
     const pieces = [pieceOf(route, 0, leaveM), pieceOf(way), pieceOf(route, returnM)];
-    return yield* splice({ ...route, isRefined: false }, pieces);
+    return yield* splice({ ...route, isRefined: false }, pieces, route.stages);
   }
   const line = lineOf(route);
   const marks = [...stopMarksOf(route), { stop, atM }].sort((a, b) => a.atM - b.atM);

@@ -17,8 +17,7 @@ import {
   OFF_ROUTE,
   type Path,
   type Route,
-  type RoutePoint,
-} from '@core/model';
+  type RoutePoint, type Stage } from '@core/model';
 import { assembleRoute } from '@core/route';
 import { isTurn } from '@core/turns';
 
@@ -70,9 +69,10 @@ function turnAtSeam(line: Line, index: number): Instruction[] {
 
 /**
  * Joins pieces end to end under the name of `base`, with its waypoints and its destination. The turn at each
- * seam comes from the new line, since neither piece knew the other.
+ * seam comes from the new line, since neither piece knew the other. Stages can be kept where the first
+ * piece is the beginning of `base` and the last its end.
  */
-export function* splice(base: Route, pieces: Piece[]): Job<Route> {
+export function* splice(base: Route, pieces: Piece[], keptStages: Stage[] = []): Job<Route> {
   const offsets = pieces.map((_, order) =>
     pieces.slice(0, order).reduce((sum, { points }) => sum + points.length, 0),
   );
@@ -99,7 +99,10 @@ export function* splice(base: Route, pieces: Piece[]): Job<Route> {
   const stops = pieces.flatMap((piece) => piece.stops);
   const start = base.vias.find(({ kind }) => kind === 'start') ?? pointOf('start', points[0]);
   const vias = base.vias.length + stops.length > 0 ? [start, ...stops, destinationOf(base)] : [];
-  return yield* assembleRoute({ ...base, points, gaps, instructions, vias, stages: [] });
+  const moved = (index: number): number =>
+    index < offsets[1] - 1 ? index : Math.max(offsets[1] - 1, index + points.length - base.points.length);
+  const stages = keptStages.map(({ name, startIdx, endIdx }) => ({ name, startIdx: startIdx && moved(startIdx), endIdx: moved(endIdx) }));
+  return yield* assembleRoute({ ...base, points, gaps, instructions, vias, stages });
 }
 
 /**
