@@ -3,7 +3,7 @@ import { OFF_ROUTE } from '@core/model';
 
 import type { Guide } from './guide';
 import { firstPass, isLeavingOutStop, leadsNear, oppositePass, regainedPass } from './joining';
-import { agreementAt, followGuesses, type Guess, type Sighting } from './matcher';
+import { agreementAt, followGuesses, type Guess, likeliest, type Sighting } from './matcher';
 import { accuracyOf, isWeak, type Motion } from './motion';
 import { hasJoined, type Place, placeAt } from './place';
 
@@ -43,7 +43,7 @@ function steadied({ line }: Guide, before: Place, motion: Motion, alongM: number
 
 function advance(guide: Guide, before: Place, motion: Motion, guesses: Guess[], sighting: Sighting): Located {
   const { t, lat, lon } = motion.fix;
-  const progressM = steadied(guide, before, motion, guesses[0].alongM, sighting.rolledM);
+  const progressM = steadied(guide, before, motion, likeliest(guesses, before.progressM + sighting.rolledM), sighting.rolledM);
   const hasLeapt =
     Math.abs(progressM - before.progressM) > Math.max(sighting.movedM, sighting.rolledM) + LEAP_M;
   const place = { ...before, progressM, guesses, seen: { t, lat, lon }, strayM: 0, strikes: null, leads: [] };

@@ -13,6 +13,9 @@ const COST = {
   perMetreLeapt: 0.12,
   againstCourse: 0.8,
   offScaleM: 14,
+  /** For showing a guess far from the one shown so far. */
+  perMetreOfChange: 0.05,
+  mostForChange: 2,
 } as const;
 
 /** One place where the rider may be, and the cost of the likeliest ride that ends there. */
@@ -120,4 +123,11 @@ export function followGuesses(line: Line, guesses: Guess[], sighting: Sighting, 
   const kept = next.slice(0, MOST_GUESSES).filter(({ cost }) => cost < bestCost + HOPELESS);
   for (const guess of kept) guess.cost -= bestCost;
   return kept;
+}
+
+/** The progress to show. A narrow lead is not enough to move it far, or it would flicker at sharp corners. */
+export function likeliest(guesses: Guess[], expectedM: number): number {
+  const costOf = ({ alongM, cost }: Guess): number =>
+    cost + Math.min(COST.mostForChange, COST.perMetreOfChange * Math.abs(alongM - expectedM));
+  return guesses.reduce((best, guess) => (costOf(guess) < costOf(best) ? guess : best)).alongM;
 }

@@ -72,8 +72,9 @@ function withHeight(odometer: Odometer, { altitudeM }: Fix): Odometer {
 export function breakTrack(before: Odometer): Recorded {
   const { fix, point, countedTo } = before;
   const stepM = fix && countedTo && !before.isBroken ? distanceBetween(countedTo, fix) : 0;
-  const [odometer, effects] = fix && fix.t !== point?.t && stepM >= 1 ? addPoint(before, fix, stepM) : [before, []];
-  return [{ ...odometer, fix: null, rolledM: 0, heightSumM: 0, heights: 0, isBroken: true }, effects];
+  const [odometer, effects] = fix && fix.t !== point?.t && stepM >= 1 ? addPoint(before, fix, 0) : [before, []];
+  const distanceM = before.distanceM + stepM;
+  return [{ ...odometer, distanceM, fix: null, rolledM: 0, heightSumM: 0, heights: 0, isBroken: true }, effects];
 }
 
 function isRidden(seconds: number, speedMps: number): boolean {
