@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { lineOf } from '@core/geometry';
 import { rideOn, startVirtualRider } from '@core/guidance';
 import type { Fix, Route } from '@core/model';
+import { asRoutePoints } from '@core/planning';
 import { isTurn } from '@core/turns';
 import { routeFromReply } from '@features/routing/services/brouter.parser';
 import { newStamp } from '@shared/utils';
@@ -22,8 +23,14 @@ export function recordedRoutes(folder = 'world/brouter'): Route[] {
   return recordings
     .filter(({ kind }) => kind === 'route' || kind === 'loop')
     .map(({ id, kind, query, file }) => {
-      const profile = new URLSearchParams(query).get('profile') ?? 'trekking';
-      const route = routeFromReply(readFileSync(sharedPath(`${folder}/${file}`), 'utf8'), { profile, stamp: newStamp() });
+      const asked = new URLSearchParams(query);
+      const profile = asked.get('profile') ?? 'trekking';
+      const places = (asked.get('lonlats') ?? '').split('|').map((pair) => {
+        const [lon, lat] = pair.split(',').map(Number);
+        return { lat, lon, label: '' };
+      });
+      const points = kind === 'route' ? asRoutePoints(places) : undefined;
+      const route = routeFromReply(readFileSync(sharedPath(`${folder}/${file}`), 'utf8'), { points, profile, stamp: newStamp() });
       return { ...route, name: id, source: kind === 'loop' ? 'roundtrip' : 'planned' };
     });
 }

@@ -3,7 +3,7 @@
 import { distanceBetween, lineOf, moveBy, nearestOnLine, pointAt, bearingAt } from '@core/geometry';
 import { rideOn, startVirtualRider } from '@core/guidance';
 import { type LatLon, OFF_ROUTE, type Route } from '@core/model';
-import { destinationOf, keepsItsLine, pointOf } from '@core/reroute';
+import {  keepsItsLine, pointOf } from '@core/reroute';
 import { isTurn } from '@core/turns';
 import { createBRouter } from '@features/routing/services/brouter.service';
 import type { Router } from '@shared/ports';
@@ -84,7 +84,7 @@ async function ride(route: Route, seed: number, router: Router): Promise<Record<
     if (!isOver()) break;
   }
 
-  const fromEndM = distanceBetween(ridden[ridden.length - 1], destinationOf(route));
+  const fromEndM = distanceBetween(ridden[ridden.length - 1], route.points[route.points.length - 1]);
   const row = { seed, route: route.name, ...counts, isRight: counts.arrive === 1 && fromEndM <= 50 };
   if (!keepsItsLine(route)) return row;
   // What the rider skipped: the loop up to its place nearest to the end of the wrong road.

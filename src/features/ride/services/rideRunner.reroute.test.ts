@@ -122,6 +122,14 @@ test('6b: a refused U-turn does not nag', async () => {
   expect(ride.said.filter(({ text }) => text.startsWith('Off route')).length).toBeLessThanOrEqual(3);
 });
 
+test('a rider who stops after turning routes down gets a new one', async () => {
+  const ride = scenario(track(LINE), { router: (points) => answer(points, [points[0], at(1000, 0), points[1]]) });
+  await ride.go('0,0 1000,0 1000,600');
+  expect(ride.view.state).toBe('offRoute');
+  await ride.stand(35);
+  expect(ride.view.wayBack).toBeNull();
+});
+
 test('6d: a request that hangs fails at 15 s, keeps the route and can be retried', async () => {
   const router = slowRouter();
   const ride = scenario(withStops, { router });

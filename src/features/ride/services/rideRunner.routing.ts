@@ -32,7 +32,9 @@ export class RideRouting {
     if (isFinished) this.refining?.abort();
     if (isFinished || (!isLost && ride.errand?.kind === 'offRoute')) this.cancel();
     if (isFinished || (!isLost && ride.failure?.errand.kind === 'offRoute')) ride.failure = null;
-    if (!place.isOff && place.progressM - place.joinedAtM > SETTLED_AFTER_M) ride.streak = NO_STREAK;
+    const hasSettled = !place.isOff && place.progressM - place.joinedAtM > SETTLED_AFTER_M;
+    // A rider who has stopped is no longer turning routes down, but waiting for one.
+    if (hasSettled || (motion?.isStanding && !ride.failure && !ride.errand)) ride.streak = NO_STREAK;
 
     // Android stops timers in the background, so the request's own timeout cannot be relied on.
     const askedT = this.isSimulated ? null : (this.pending?.askedT ?? null);
@@ -40,8 +42,8 @@ export class RideRouting {
       this.fail(ride.errand, new Problem('problem.timeout'));
       return undefined;
     }
-    const isWaiting = motion?.isStanding && ride.streak.requests > 0;
-    const isDue = isLost && motion && !ride.errand && !isWaiting && isRequestDue(ride.streak, this.t);
+    
+    const isDue = isLost && motion && !ride.errand  && isRequestDue(ride.streak, this.t);
     return isDue && ride.deps.isOnline() ? this.begin({ kind: 'offRoute' }) : undefined;
   }
 
