@@ -25,7 +25,8 @@ interface WrongTurn {
 
 async function findWrongTurn(route: Route, router: Router, random: () => number): Promise<WrongTurn> {
   const line = lineOf(route);
-  const turns = route.instructions.filter(isTurn);
+  // A turn in the last metres comes after the arrival.
+  const turns = route.instructions.filter((turn) => isTurn(turn) && turn.distanceFromStartM < line.lengthM - 100);
   for (let tries = 0; tries < 200; tries++) {
     const atM = turns[Math.floor(random() * turns.length)].distanceFromStartM;
     const from = pointAt(line, atM);

@@ -113,7 +113,7 @@ async function backToStart(at: Situation): Promise<Outcome> {
   if (distanceBetween(here, origin) <= ARRIVAL.withinM) throw new Problem('guidance.nothingToRetrace');
   const start = pointOf('destination', origin, t('guidance.start'));
   if (at.isOnline) return goThrough([start], at, 'start');
-  const path = await at.run(retrace({ ...at.track, points: [...at.track.points, here] }));
+  const path = await at.run(retrace({ points: [...at.track.points, here], gaps: [...at.track.gaps] }));
   const vias = [pointOf('start', here), start];
   const back = await at.run(
     assembleRoute({ ...route, ...path, source: 'gpx', vias, stages: [], instructions: undefined }),
