@@ -17,10 +17,7 @@ export const SPUR = '0,0 3000,0 0,0';
 export const HAIRPINS = '0,0 200,0 200,20 0,20 0,40 200,40 200,60 0,60 0,80 200,80 200,100 0,100';
 export const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
 
-export const eastNorth = ({ lat, lon }) => [
-  (lon - 8) / (at(1, 0).lon - 8),
-  (lat - 47) / (at(0, 1).lat - 47),
-];
+export const eastNorth = ({ lat, lon }) => [(lon - 8) / (at(1, 0).lon - 8), (lat - 47) / (at(0, 1).lat - 47)];
 
 /** A GPX route through corners written as 'east,north[,height] …', with cues from its shape. */
 export const track = (text, { stepM = 50, ...draft } = {}) =>
@@ -52,7 +49,12 @@ export function planned(text, turns = [], stops = []) {
     distanceFromStartM,
     ...more,
   }));
-  return track(text, { source: 'planned', points, vias, instructions: [...instructions, ...stopsAlong(line, vias)] });
+  return track(text, {
+    source: 'planned',
+    points,
+    vias,
+    instructions: [...instructions, ...stopsAlong(line, vias)],
+  });
 }
 
 /** A router's answer: straight lines through the points, or through `line`, without turns. */
@@ -71,7 +73,15 @@ const settle = () => new Promise(setImmediate);
 
 /** A runner with a scripted router and a rider to move about. Every fix and all that follows it is logged. */
 export function scenario(route, options = {}) {
-  const { noiseM = 0, seed = 1, isBare = false, settings, router = (points) => answer(points), resume, deps } = options;
+  const {
+    noiseM = 0,
+    seed = 1,
+    isBare = false,
+    settings,
+    router = (points) => answer(points),
+    resume,
+    deps,
+  } = options;
   const random = seededRandom(seed);
   const ride = {
     isOnline: options.isOnline ?? true,
@@ -90,7 +100,12 @@ export function scenario(route, options = {}) {
 
     fix(east, north, more = {}) {
       ride.position = [east, north];
-      const { t, speedMps, courseDeg, accuracyM, ...rest } = { t: ++ride.t, speedMps: 5, accuracyM: 5, ...more };
+      const { t, speedMps, courseDeg, accuracyM, ...rest } = {
+        t: ++ride.t,
+        speedMps: 5,
+        accuracyM: 5,
+        ...more,
+      };
       const fix = { t, ...at(east, north), ...rest, ...(!isBare && { speedMps, courseDeg, accuracyM }) };
       return noiseM ? withNoise(fix, noiseM, random) : fix;
     },
@@ -141,7 +156,15 @@ export function scenario(route, options = {}) {
     if (ride.requests.some((earlier) => earlier.isOpen && !earlier.signal.aborted)) {
       throw new Error('Two requests at once');
     }
-    const entry = { ...now(), points, targets: points.slice(1).map(eastNorth), profile, headingDeg, signal, isOpen: true };
+    const entry = {
+      ...now(),
+      points,
+      targets: points.slice(1).map(eastNorth),
+      profile,
+      headingDeg,
+      signal,
+      isOpen: true,
+    };
     ride.requests.push(entry);
     try {
       return [await router(points, entry)];

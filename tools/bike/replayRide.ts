@@ -23,7 +23,11 @@ export interface ReplayLine {
 const NO_ROUTER: Router = { route: () => Promise.reject(new Problem('guidance.needsConnection')) };
 
 /** The app's runner with default settings and no voice. Without a router it is offline. */
-export const silentRunner = (route: Route, router: Router | null, onChange: RideRunnerDeps['onChange']): RideRunner =>
+export const silentRunner = (
+  route: Route,
+  router: Router | null,
+  onChange: RideRunnerDeps['onChange'],
+): RideRunner =>
   createRideRunner(
     {
       router: router ?? NO_ROUTER,

@@ -27,7 +27,13 @@ async function main(): Promise<void> {
       const random = seededRandom(seed);
       const truth = rideAlong(route, ride.speedMps, ride.seconds);
       const fixes = truth.map((fix) => withNoise(ride.isBare ? bare(fix) : fix, ride.noiseM, random));
-      scores.push(scoreOf(route, truth.map(({ atM }) => atM), await replayRide(route, fixes, null)));
+      scores.push(
+        scoreOf(
+          route,
+          truth.map(({ atM }) => atM),
+          await replayRide(route, fixes, null),
+        ),
+      );
     }
     const sum = (name: 'fixes' | 'within30M' | 'turns' | 'cuedInTime' | 'alarms'): number =>
       scores.reduce((total, score) => total + score[name], 0);

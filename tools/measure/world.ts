@@ -30,7 +30,11 @@ export function recordedRoutes(folder = 'world/brouter'): Route[] {
         return { lat, lon, label: '' };
       });
       const points = kind === 'route' ? asRoutePoints(places) : undefined;
-      const route = routeFromReply(readFileSync(sharedPath(`${folder}/${file}`), 'utf8'), { points, profile, stamp: newStamp() });
+      const route = routeFromReply(readFileSync(sharedPath(`${folder}/${file}`), 'utf8'), {
+        points,
+        profile,
+        stamp: newStamp(),
+      });
       return { ...route, name: id, source: kind === 'loop' ? 'roundtrip' : 'planned' };
     });
 }
@@ -60,8 +64,14 @@ export interface Score {
 
 export function scoreOf(route: Route, trueM: number[], lines: ReplayLine[]): Score {
   const errorsM = lines.map(({ progressM }, order) => Math.abs(progressM - trueM[order]));
-  const events = lines.flatMap((line, order) => line.events.map((event) => ({ ...event, atM: trueM[order] })));
-  const cued = new Set(events.flatMap((event) => (event.type === 'cue' ? event.turnsAtM.filter((turnM) => turnM > event.atM) : [])));
+  const events = lines.flatMap((line, order) =>
+    line.events.map((event) => ({ ...event, atM: trueM[order] })),
+  );
+  const cued = new Set(
+    events.flatMap((event) =>
+      event.type === 'cue' ? event.turnsAtM.filter((turnM) => turnM > event.atM) : [],
+    ),
+  );
   const turns = route.instructions.filter(isTurn);
   return {
     fixes: lines.length,

@@ -3,7 +3,7 @@
 import { distanceBetween, lineOf, moveBy, nearestOnLine, pointAt, bearingAt } from '@core/geometry';
 import { rideOn, startVirtualRider } from '@core/guidance';
 import { type LatLon, OFF_ROUTE, type Route } from '@core/model';
-import {  keepsItsLine, pointOf } from '@core/reroute';
+import { keepsItsLine, pointOf } from '@core/reroute';
 import { isTurn } from '@core/turns';
 import { createBRouter } from '@features/routing/services/brouter.service';
 import type { Router } from '@shared/ports';
@@ -26,7 +26,9 @@ interface WrongTurn {
 async function findWrongTurn(route: Route, router: Router, random: () => number): Promise<WrongTurn> {
   const line = lineOf(route);
   // A turn in the last metres comes after the arrival.
-  const turns = route.instructions.filter((turn) => isTurn(turn) && turn.distanceFromStartM < line.lengthM - 100);
+  const turns = route.instructions.filter(
+    (turn) => isTurn(turn) && turn.distanceFromStartM < line.lengthM - 100,
+  );
   for (let tries = 0; tries < 200; tries++) {
     const atM = turns[Math.floor(random() * turns.length)].distanceFromStartM;
     const from = pointAt(line, atM);
@@ -51,7 +53,11 @@ function unriddenM(route: Route, fromM: number, ridden: LatLon[]): number {
 }
 
 /** The rider follows the route, takes the wrong road to its end whatever is said, and then does as told. */
-async function ride(route: Route, seed: number, router: Router): Promise<Record<string, string | number | boolean>> {
+async function ride(
+  route: Route,
+  seed: number,
+  router: Router,
+): Promise<Record<string, string | number | boolean>> {
   const random = seededRandom(seed);
   const { atM, road } = await findWrongTurn(route, router, random);
   const counts = { offRoute: 0, rerouted: 0, arrive: 0 };
@@ -60,8 +66,13 @@ async function ride(route: Route, seed: number, router: Router): Promise<Record<
   });
   const ridden: LatLon[] = [];
   let t = 0;
-  async function follow(path: Route, fromM: number, toM: number, isDone = (): boolean => false): Promise<void> {
-    for (let rider = startVirtualRider(t, fromM); rider.atM < toM && !isDone(); ) {
+  async function follow(
+    path: Route,
+    fromM: number,
+    toM: number,
+    isDone = (): boolean => false,
+  ): Promise<void> {
+    for (let rider = startVirtualRider(t, fromM); rider.atM < toM && !isDone();) {
       const next = rideOn(rider, lineOf(path), SPEED_MPS);
       ({ rider } = next);
       t = rider.t;
@@ -76,7 +87,9 @@ async function ride(route: Route, seed: number, router: Router): Promise<Record<
   const here = ridden[ridden.length - 1];
   const standUntilT = t + 150;
   while (runner.view().wayBack && t < standUntilT) {
-    await runner.feed([withNoise({ t: ++t, lat: here.lat, lon: here.lon, speedMps: 0, accuracyM: 5 }, 5, random)]);
+    await runner.feed([
+      withNoise({ t: ++t, lat: here.lat, lon: here.lon, speedMps: 0, accuracyM: 5 }, 5, random),
+    ]);
   }
   while (counts.arrive === 0 && t < LONGEST_RIDE_S && !runner.view().wayBack) {
     const { route: shown, progressM } = runner.view();
@@ -97,7 +110,9 @@ async function main([url, rides = '50', folder]: string[]): Promise<void> {
   if (!url) throw new Error('Give the address of a BRouter server.');
   const router = createBRouter(url);
   const routes = recordedRoutes(folder).filter(({ instructions }) => instructions.some(isTurn));
-  const kinds = [routes.filter(keepsItsLine), routes.filter((route) => !keepsItsLine(route))].filter(({ length }) => length > 0);
+  const kinds = [routes.filter(keepsItsLine), routes.filter((route) => !keepsItsLine(route))].filter(
+    ({ length }) => length > 0,
+  );
   const rows = [];
   for (let seed = 0; seed < Number(rides); seed++) {
     const kind = kinds[seed % kinds.length];
@@ -106,7 +121,9 @@ async function main([url, rides = '50', folder]: string[]): Promise<void> {
   console.table(rows);
   const right = rows.filter(({ isRight }) => isRight).length;
   const lostM = Math.max(...rows.map((row) => Number(row.lostM ?? 0)));
-  console.log(`${right} of ${rows.length} ended at their destination; the most that a loop lost was ${lostM} m.`);
+  console.log(
+    `${right} of ${rows.length} ended at their destination; the most that a loop lost was ${lostM} m.`,
+  );
   if (right < rows.length || lostM > MOST_LOST_M) process.exitCode = 1;
 }
 

@@ -67,14 +67,15 @@ function chainFrom(instructions: Instruction[], first: number, apartM: number, m
   return instructions.slice(first, end);
 }
 
-export function cueFor(guide: Guide,
+export function cueFor(
+  guide: Guide,
   before: CueMemory,
   progressM: number,
   motion: Motion,
   distancesM: readonly number[],
 ): [CueMemory, Cue | null] {
   const { route } = guide;
- const memory = { ...before, reachedM: Math.max(before.reachedM, progressM) };
+  const memory = { ...before, reachedM: Math.max(before.reachedM, progressM) };
   let first = nextIndexOf(route, memory);
   const isMissed = (turn: Instruction): boolean =>
     turn.type !== 'arrive' && placeOf(turn) > memory.namedUpToM && placeOf(turn) - progressM < TOO_LATE_M;
@@ -83,7 +84,8 @@ export function cueFor(guide: Guide,
   const inM = placeOf(next) - progressM;
   if (next.type === 'arrive' || inM < TOO_LATE_M) return [memory, null];
 
-  if ((gapNear(guide, progressM)?.atM ?? Infinity) < placeOf(next)) return [{ ...memory, isCatchingUp: true }, null];
+  if ((gapNear(guide, progressM)?.atM ?? Infinity) < placeOf(next))
+    return [{ ...memory, isCatchingUp: true }, null];
 
   const triggersM = triggersOf(distancesM, motion);
   const reached = triggersM.filter((triggerM) => inM <= triggerM).length;

@@ -58,11 +58,16 @@ function isTangle(line: Line, fromM: number, toM: number): boolean {
 }
 
 /** On a way through stops, riding on along a later pass is leaving a stop out, and no cause for a warning. */
-export const isLeavingOutStop = ({ route, line, stops }: Guide, { leads, progressM }: Place, motion: Motion): boolean =>
+export const isLeavingOutStop = (
+  { route, line, stops }: Guide,
+  { leads, progressM }: Place,
+  motion: Motion,
+): boolean =>
   !keepsItsLine(route) &&
   leads.some(
     ({ alongM }) =>
-      stops.some(({ atM }) => atM > progressM && atM < alongM) && agreementAt(line, alongM, motion.courseDeg) > 0.7,
+      stops.some(({ atM }) => atM > progressM && atM < alongM) &&
+      agreementAt(line, alongM, motion.courseDeg) > 0.7,
   );
 
 export function leadsNear({ line }: Guide, before: Lead[], { fix, previous }: Motion): Lead[] {

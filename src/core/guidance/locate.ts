@@ -43,7 +43,13 @@ function steadied({ line }: Guide, before: Place, motion: Motion, alongM: number
 
 function advance(guide: Guide, before: Place, motion: Motion, guesses: Guess[], sighting: Sighting): Located {
   const { t, lat, lon } = motion.fix;
-  const progressM = steadied(guide, before, motion, likeliest(guesses, before.progressM + sighting.rolledM), sighting.rolledM);
+  const progressM = steadied(
+    guide,
+    before,
+    motion,
+    likeliest(guesses, before.progressM + sighting.rolledM),
+    sighting.rolledM,
+  );
   const hasLeapt =
     Math.abs(progressM - before.progressM) > Math.max(sighting.movedM, sighting.rolledM) + LEAP_M;
   const place = { ...before, progressM, guesses, seen: { t, lat, lon }, strayM: 0, strikes: null, leads: [] };
@@ -115,6 +121,10 @@ export function locate(guide: Guide, before: Place, motion: Motion): Located {
     found = stray(guide, before, motion);
   }
   const [place, hasLeapt] = found;
-  const isAstray = !hasLeapt && !place.isOff && !isLeavingOutStop(guide, place, motion) && isClearlyOff(guide, place, motion, sighting);
+  const isAstray =
+    !hasLeapt &&
+    !place.isOff &&
+    !isLeavingOutStop(guide, place, motion) &&
+    isClearlyOff(guide, place, motion, sighting);
   return isAstray ? [strike(place, motion), false] : found;
 }

@@ -48,12 +48,20 @@ export const NEW_ODOMETER: Odometer = {
 
 type Recorded = [Odometer, GuidanceEffect[]];
 
-function addPoint(odometer: Odometer, { t, lat, lon }: Fix, stepM: number, countedTo: LatLon = { lat, lon }): Recorded {
+function addPoint(
+  odometer: Odometer,
+  { t, lat, lon }: Fix,
+  stepM: number,
+  countedTo: LatLon = { lat, lon },
+): Recorded {
   const { heightSumM, heights, isBroken, distanceM } = odometer;
   const point = heights > 0 ? { t, lat, lon, ele: heightSumM / heights } : { t, lat, lon };
   return [
     {
-      ...odometer, point, countedTo, distanceM: distanceM + stepM,
+      ...odometer,
+      point,
+      countedTo,
+      distanceM: distanceM + stepM,
       rolledM: 0,
       heightSumM: 0,
       heights: 0,
@@ -72,9 +80,13 @@ function withHeight(odometer: Odometer, { altitudeM }: Fix): Odometer {
 export function breakTrack(before: Odometer): Recorded {
   const { fix, point, countedTo } = before;
   const stepM = fix && countedTo && !before.isBroken ? distanceBetween(countedTo, fix) : 0;
-  const [odometer, effects] = fix && fix.t !== point?.t && stepM >= 1 ? addPoint(before, fix, 0) : [before, []];
+  const [odometer, effects] =
+    fix && fix.t !== point?.t && stepM >= 1 ? addPoint(before, fix, 0) : [before, []];
   const distanceM = before.distanceM + stepM;
-  return [{ ...odometer, distanceM, fix: null, rolledM: 0, heightSumM: 0, heights: 0, isBroken: true }, effects];
+  return [
+    { ...odometer, distanceM, fix: null, rolledM: 0, heightSumM: 0, heights: 0, isBroken: true },
+    effects,
+  ];
 }
 
 function isRidden(seconds: number, speedMps: number): boolean {

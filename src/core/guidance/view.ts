@@ -20,7 +20,8 @@ function riderOf({ motion, place, guide: { line }, arrivedT }: GuidanceState): R
   if (!motion) return null;
   const { fix, courseDeg } = motion;
   const { lat, lon } = pointAt(line, place.progressM);
-  const isOnLine = arrivedT === null && place.seen?.t === fix.t && distanceBetween(fix, { lat, lon }) <= SNAP_WITHIN_M;
+  const isOnLine =
+    arrivedT === null && place.seen?.t === fix.t && distanceBetween(fix, { lat, lon }) <= SNAP_WITHIN_M;
   if (!isOnLine) return { lat: fix.lat, lon: fix.lon, courseDeg };
   // The line's own direction keeps a track-up map calm, as long as the rider goes that way.
   const lineDeg = bearingBetween(

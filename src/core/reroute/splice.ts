@@ -17,7 +17,9 @@ import {
   OFF_ROUTE,
   type Path,
   type Route,
-  type RoutePoint, type Stage } from '@core/model';
+  type RoutePoint,
+  type Stage,
+} from '@core/model';
 import { assembleRoute } from '@core/route';
 import { isTurn } from '@core/turns';
 
@@ -101,7 +103,11 @@ export function* splice(base: Route, pieces: Piece[], keptStages: Stage[] = []):
   const vias = base.vias.length + stops.length > 0 ? [start, ...stops, destinationOf(base)] : [];
   const moved = (index: number): number =>
     index < offsets[1] - 1 ? index : Math.max(offsets[1] - 1, index + points.length - base.points.length);
-  const stages = keptStages.map(({ name, startIdx, endIdx }) => ({ name, startIdx: startIdx && moved(startIdx), endIdx: moved(endIdx) }));
+  const stages = keptStages.map(({ name, startIdx, endIdx }) => ({
+    name,
+    startIdx: startIdx && moved(startIdx),
+    endIdx: moved(endIdx),
+  }));
   return yield* assembleRoute({ ...base, points, gaps, instructions, vias, stages });
 }
 

@@ -1,5 +1,5 @@
-import { expectNear, HAIRPINS, LINE, planned, scenario, SEEDS, track } from '@test/support/scenario';
 import { chooseLanguage } from '@shared/i18n';
+import { expectNear, HAIRPINS, LINE, planned, scenario, SEEDS, track } from '@test/support/scenario';
 
 import { cueText, directionText, instructionText, spokenDistance } from './spokenText';
 

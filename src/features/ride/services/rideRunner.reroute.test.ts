@@ -69,7 +69,9 @@ test('5a, 5e: a track is rejoined and kept, twice over', async () => {
   await ride.go('0,0 0,1001 -56,1001');
   expect(ride.of('offRoute').map(({ position }) => Math.round(position[0]))).toEqual([-54]);
   expect(ride.view.leftM).toBeGreaterThan(8500);
-  expect(ride.of('notice')[0].text).toMatch(/^Rejoining the route in (250|300) metres. This skips (250|300) metres of it.$/);
+  expect(ride.of('notice')[0].text).toMatch(
+    /^Rejoining the route in (250|300) metres. This skips (250|300) metres of it.$/,
+  );
   await ride.go('to -200,1001');
   expect(ride.requests.length).toBeGreaterThan(1);
   for (const { targets, profile } of ride.requests) {
@@ -123,7 +125,9 @@ test('6b: a refused U-turn does not nag', async () => {
 });
 
 test('a rider who stops after turning routes down gets a new one', async () => {
-  const ride = scenario(track(LINE), { router: (points) => answer(points, [points[0], at(1000, 0), points[1]]) });
+  const ride = scenario(track(LINE), {
+    router: (points) => answer(points, [points[0], at(1000, 0), points[1]]),
+  });
   await ride.go('0,0 1000,0 1000,600');
   expect(ride.view.state).toBe('offRoute');
   await ride.stand(35);
@@ -241,7 +245,8 @@ describe('stops', () => {
     const ride = scenario(withStops);
     await ride.go('0,0 4000,0 4000,55');
     expect(rounded(ride.requests[0].points.map(eastNorth))).toEqual([
-      rounded([ride.requests[0].position])[0], [6000, 0],
+      rounded([ride.requests[0].position])[0],
+      [6000, 0],
       [9000, 0],
       [20_000, 0],
     ]);

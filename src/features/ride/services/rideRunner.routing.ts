@@ -42,8 +42,8 @@ export class RideRouting {
       this.fail(ride.errand, new Problem('problem.timeout'));
       return undefined;
     }
-    
-    const isDue = isLost && motion && !ride.errand  && isRequestDue(ride.streak, this.t);
+
+    const isDue = isLost && motion && !ride.errand && isRequestDue(ride.streak, this.t);
     return isDue && ride.deps.isOnline() ? this.begin({ kind: 'offRoute' }) : undefined;
   }
 

@@ -48,7 +48,8 @@ export function spokenDistance(metres: number, units: Units): string {
 /** Of several turns only the last names its street, which keeps the cue shorter than the way to them. */
 export function cueText(turns: readonly Instruction[], inM: number, units: Units): string {
   const named = turns.filter(({ type }) => type !== 'arrive').at(-1);
-  const turn = turns.map((each) => (each === named ? phrase(each) : manoeuvre(each)))
+  const turn = turns
+    .map((each) => (each === named ? phrase(each) : manoeuvre(each)))
     .reduce((first, second) => t('guidance.then', { first, second }));
   return capitalised(
     inM < NOW_WITHIN_M
