@@ -12,6 +12,8 @@ const TOO_LATE_M = 3;
 const LAST_CUE_S = 6.2;
 const REACTION_S = 3;
 const MOST_TURNS_IN_A_CUE = 3;
+/** One turn more is let in if it follows too closely for a cue of its own. */
+const INSEPARABLE_M = 15;
 const CLIMB_NOTICE = { withinM: 300, clearOfTurnM: 120, sameWithinM: 200 } as const;
 
 export interface CueMemory {
@@ -62,8 +64,10 @@ function triggersOf(distancesM: readonly number[], { speedMps, intervalS }: Moti
 
 function chainFrom(instructions: Instruction[], first: number, apartM: number, most: number): Instruction[] {
   let end = first + 1;
-  const isClose = (): boolean => placeOf(instructions[end]) - placeOf(instructions[end - 1]) < apartM;
-  while (end < instructions.length && end - first < most && isClose()) end++;
+  for (; end < instructions.length; end++) {
+    const limitM = end - first < most ? apartM : end - first <= most ? INSEPARABLE_M : 0;
+    if (placeOf(instructions[end]) - placeOf(instructions[end - 1]) >= limitM) break;
+  }
   return instructions.slice(first, end);
 }
 

@@ -1,7 +1,7 @@
 import { distanceBetween } from '@core/geometry';
 import { OFF_ROUTE } from '@core/model';
 
-import type { Guide } from './guide';
+import { gapNear, type Guide } from './guide';
 import { firstPass, isLeavingOutStop, leadsNear, oppositePass, regainedPass } from './joining';
 import { agreementAt, followGuesses, type Guess, likeliest, type Sighting } from './matcher';
 import { accuracyOf, isWeak, type Motion } from './motion';
@@ -12,6 +12,8 @@ const GUESS_REACH_M = 60;
 const WRONG_WAY = { afterM: 65, tentativeAfterM: 30, endsAfterM: 30 } as const;
 const TENTATIVE_FOR_M = 100;
 const LEAP_M = 40;
+/** A first fix this near the start is at the start, so that noise does not hide a turn in the first metres. */
+const AT_START_M = 22;
 /** How far a winding road may lead in an outage, beyond twice the straight line. */
 const WINDING_M = 1500;
 /** A line of far-apart points raises alarms again only once it has traced the road for this far. */
@@ -20,8 +22,18 @@ const COARSE_PROOF_M = 500;
 /** A place, and whether the rider got there other than by riding the line in between. */
 export type Located = [place: Place, hasLeapt: boolean];
 
-function sightingOf({ seen }: Place, { fix, speedMps, measuredCourseDeg }: Motion): Sighting {
-  const movedM = distanceBetween(seen ?? fix, fix);
+function sightingOf(
+  guide: Guide,
+  { seen, progressM }: Place,
+  { fix, speedMps, measuredCourseDeg }: Motion,
+): Sighting {
+  const directM = distanceBetween(seen ?? fix, fix);
+  // The way across a gap is no part of the line.
+  const gap = directM > LEAP_M ? gapNear(guide, progressM) : undefined;
+  const overGapM = gap
+    ? Math.max(0, gap.atM - progressM) + distanceBetween(guide.line.points[gap.index], fix)
+    : Infinity;
+  const movedM = Math.min(directM, overGapM);
   const rolledM = Math.min(speedMps * Math.max(0, fix.t - (seen ?? fix).t), WINDING_M + 2 * movedM);
   return { position: fix, courseDeg: measuredCourseDeg, movedM, rolledM };
 }
@@ -29,7 +41,8 @@ function sightingOf({ seen }: Place, { fix, speedMps, measuredCourseDeg }: Motio
 function join(guide: Guide, before: Place, motion: Motion): Located | undefined {
   const alongM = firstPass(guide, motion, before.isOff ? OFF_ROUTE.backWithinM : OFF_ROUTE.beyondM);
   if (alongM === undefined) return undefined;
-  return [{ ...placeAt(before, alongM, motion.fix), isTentative: alongM > TENTATIVE_FOR_M }, true];
+  const atM = alongM < AT_START_M && !motion.previous ? 0 : alongM;
+  return [{ ...placeAt(before, atM, motion.fix), isTentative: alongM > TENTATIVE_FOR_M }, true];
 }
 
 /** A measured speed says better how far the rider came than two noisy positions do. */
@@ -104,7 +117,7 @@ function isClearlyOff(guide: Guide, place: Place, motion: Motion, sighting: Sigh
 }
 
 export function locate(guide: Guide, before: Place, motion: Motion): Located {
-  const sighting = sightingOf(before, motion);
+  const sighting = sightingOf(guide, before, motion);
   let found: Located = [before, false];
   if (!hasJoined(before)) {
     found = join(guide, before, motion) ?? found;

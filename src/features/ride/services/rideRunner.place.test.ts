@@ -285,6 +285,15 @@ test('a gap is shown ahead, and the way back leads across it', async () => {
   expect(ride.events.map(({ type }) => type)).toEqual(['offRoute', 'backOnRoute', 'arrive']);
 });
 
+test('a ferry across a gap lands on the start of the next stage, though that is also its end', async () => {
+  const points = [...track('0,0 1000,0').points, ...track('4000,0 4500,0 4500,500 4000,0').points];
+  const ride = scenario(track(LINE, { points, gaps: [21] }));
+  await ride.go('0,0 1000,0');
+  expect(ride.of('cue')).toEqual([]);
+  await ride.go('4000,0 4050,0');
+  expectNear(ride.view.progressM, 1050, 10);
+});
+
 test('a rider who goes straight through the tangle of a recorded rest is not held up by it', async () => {
   const tangle = (east) =>
     Array.from(
