@@ -33,7 +33,7 @@ const nearestProfile = (name: string): Profile | undefined =>
 /** The link in a text, which is often shared with some words around it. */
 export const linkIn = (text: string): string | undefined =>
   /(?:^|[\s<("])((?:[a-z][a-z\d+.-]{0,30}:\/\/|www\.|[a-z\d.-]{1,60}\.[a-z]{2,6}\/)[^\s<>"]*|geo:.*)/i.exec(
-    text,
+    text.slice(0, MAX_LINK_LENGTH),
   )?.[1];
 
 function position(lat?: string | null, lon?: string | null): LatLon {
