@@ -121,6 +121,7 @@ export function checkGpxSize(byteCount: number): void {
 /** Collects what a file holds, in file order. It asks little of the nesting, because real files break it. */
 export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): Job<GpxDocument> {
   checkGpxSize(bytes.length);
+  if (bytes.length === 0) throw new Problem('gpx.empty');
   const found: GpxDocument = {
     creator: '',
     title: '',

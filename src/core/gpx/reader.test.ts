@@ -186,7 +186,7 @@ describe('tours', () => {
 describe('faulty files', () => {
   const nested = (depth) => '<a>'.repeat(depth) + '</a>'.repeat(depth);
   test.each([
-    ['nothing', '', 'not a GPX file'],
+    ['nothing', '', 'empty'],
     ['a web page', '<html><body><p>Please log in<br></body></html>', 'not a GPX file'],
     [
       'a photo',

@@ -33,8 +33,7 @@ export const SavedRouteItem = memo(function SavedRouteItem({
 }: SavedRouteItemProps): ReactElement {
   const styles = useStyles();
   const [busyId, setBusyId] = useState<string>();
-  // A browser ends a drag with a click.
-  const wasSwiped = useRef(false);
+  const isSwiping = useRef(false);
   const { id, name, source, createdAt } = route;
   const figures = routeFiguresText(route, useMeasures());
   const sourceText = t(`library.source.${source}`);
@@ -49,15 +48,14 @@ export const SavedRouteItem = memo(function SavedRouteItem({
   return (
     <SwipeToDelete
       rowId={id}
-      onSwipe={() => (wasSwiped.current = true)}
+      onSwipingChange={(swiping) => (isSwiping.current = swiping)}
       onDelete={() => deleteWithUndo(route)}
     >
       <View style={styles.card}>
         <Touchable
           label={`${name}, ${figures}, ${sourceText}`}
           aria-busy={busyId === id}
-          onPressIn={() => (wasSwiped.current = false)}
-          onPress={() => wasSwiped.current || whileBusy(openSavedRoute)}
+          onPress={() => isSwiping.current || whileBusy(openSavedRoute)}
           style={styles.main}
         >
           <View style={styles.tile}>

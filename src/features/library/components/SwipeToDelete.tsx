@@ -6,26 +6,37 @@ import { Icon } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
 
 const DELETE_AFTER_DP = 110;
+/** A browser ends a drag with a click. */
+const CLICK_FOLLOWS_WITHIN_MS = 100;
 
 interface SwipeToDeleteProps {
   /** The list reuses this view for other rows, which must not appear swiped. */
   rowId: string;
-  onSwipe: () => void;
+  /** While it is true, a press on the children is the end of a swipe. */
+  onSwipingChange: (isSwiping: boolean) => void;
   onDelete: () => void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ rowId, onSwipe, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  rowId,
+  onSwipingChange,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   useEffect(() => swipeable.current?.reset(), [rowId]);
+  const endSwipe = (): void => void setTimeout(() => onSwipingChange(false), CLICK_FOLLOWS_WITHIN_MS);
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={DELETE_AFTER_DP}
-      onSwipeableOpenStartDrag={onSwipe}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableWillClose={endSwipe}
       onSwipeableWillOpen={() => {
         swipeable.current?.reset();
+        endSwipe();
         onDelete();
       }}
       containerStyle={styles.row}

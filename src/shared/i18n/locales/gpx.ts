@@ -1,6 +1,7 @@
 const noTrack = (cause: string): string => `This file has no usable track. ${cause}`;
 
 export const en = {
+  empty: noTrack('It is empty.'),
   notGpx: noTrack('It is not a GPX file.'),
   damaged: noTrack('Its XML is damaged. Export or download it again.'),
   cutOff: noTrack('It is cut off before its first point. Export or download it again.'),
@@ -18,6 +19,7 @@ export const en = {
 const keinTrack = (cause: string): string => `Diese Datei enthält keinen nutzbaren Track. ${cause}`;
 
 export const de: typeof en = {
+  empty: keinTrack('Sie ist leer.'),
   notGpx: keinTrack('Sie ist keine GPX-Datei.'),
   damaged: keinTrack('Ihr XML ist beschädigt. Exportiere oder lade sie noch einmal.'),
   cutOff: keinTrack('Sie bricht vor dem ersten Punkt ab. Exportiere oder lade sie noch einmal.'),
