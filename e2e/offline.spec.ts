@@ -24,7 +24,8 @@ const frontMap = (page) => page.getByTestId('map').filter({ visible: true }).las
 
 const drawn = (page) =>
   frontMap(page).evaluate(({ map }) => {
-    const has = (layer) => Boolean(map?.getLayer(layer) && map.queryRenderedFeatures({ layers: [layer] }).length);
+    const has = (layer) =>
+      Boolean(map?.getLayer(layer) && map.queryRenderedFeatures({ layers: [layer] }).length);
     return { roads: has('road'), labels: has('road-name') || has('place-name'), route: has('route-line') };
   });
 
@@ -75,7 +76,10 @@ async function rideOffline(app, page, track) {
   }
 }
 
-test('8. a downloaded route has its map and voice offline, also after a reload and a new tile address', async ({ app, page }) => {
+test('8. a downloaded route has its map and voice offline, also after a reload and a new tile address', async ({
+  app,
+  page,
+}) => {
   test.slow();
   const track = trackOf('commute-alt0');
   await app.open({ at: track.line.points[0] });
@@ -105,7 +109,10 @@ test('8. a downloaded route has its map and voice offline, also after a reload a
   await app.shot('offline-ride-dark');
 });
 
-test('a download that loses the service says how far it reaches, and goes on after a reload', async ({ app, page }) => {
+test('a download that loses the service says how far it reaches, and goes on after a reload', async ({
+  app,
+  page,
+}) => {
   const track = trackOf('long-trekking-alt0');
   app.expectsNetworkFailures = true;
   await app.open();
@@ -141,9 +148,13 @@ test('a download that loses the service says how far it reaches, and goes on aft
   }
 });
 
-test('deleting a route removes its pack alone, and a pack that the browser evicts says so', async ({ app, page }) => {
+test('deleting a route removes its pack alone, and a pack that the browser evicts says so', async ({
+  app,
+  page,
+}) => {
   const [kept, deleted] = [trackOf('town-short'), trackOf('town-roundabouts')];
-  const packs = () => page.evaluate(async () => (await caches.keys()).filter((name) => name.includes('/pack/')));
+  const packs = () =>
+    page.evaluate(async () => (await caches.keys()).filter((name) => name.includes('/pack/')));
   await app.open();
   await downloadWhole(app, kept);
   await downloadWhole(app, deleted);

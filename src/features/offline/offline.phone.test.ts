@@ -224,14 +224,14 @@ test('a service that has no tile at all is never shown as ready', async () => {
 test('a download stops at 200 MB, and the estimate for the next has learnt the size of tiles', async () => {
   world.tileBytes = 1_000_000;
   const app = await launchApp();
-  expect((await settled(app.estimateDownload(stage))).stopsAtM).toBeNull();
+  expect((await settled(app.expectedPackSize(stage))).stopsAtM).toBeNull();
   await app.download(stage);
   expect(app.status(stage)).toMatch(/^Map to km \d+ of 49 · 200 MB limit reached$/);
   expect(usedBytes()).toBeLessThan(240e6);
   expect(
     (
       await settled(
-        app.estimateDownload(
+        app.expectedPackSize(
           routeOf('far', [
             [0, 0],
             [300_000, 0],

@@ -8,7 +8,7 @@ import { usesLocalServices } from '@shared/config';
 import { megabytesText, t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
 
-import { estimateDownload } from '../services/packDownload.service';
+import { expectedPackSize } from '../services/packDownload.service';
 import { limitText, markText } from '../utils/packText.utils';
 
 interface DownloadPromptProps {
@@ -21,7 +21,7 @@ export function DownloadPrompt({ route, onConfirm, onDismiss }: DownloadPromptPr
   const { distance, units } = useMeasures();
   const isOnline = useIsOnline();
   const [estimate, setEstimate] = useState<PackEstimate | null>(null);
-  useEffect(() => void estimateDownload(route).then(setEstimate), [route]);
+  useEffect(() => void expectedPackSize(route).then(setEstimate), [route]);
 
   const obstacle =
     (usesLocalServices && t('map.noTileService')) || (!isOnline && t('offline.needsConnection'));

@@ -63,7 +63,7 @@ export async function checkedOnDevice(pack: OfflinePack): Promise<OfflinePack> {
   return checkedAgainst(pack, isReadable ? await packDriver.storedTiles(pack.routeId, boxes, address) : []);
 }
 
-export async function estimateDownload(route: Route): Promise<PackEstimate> {
+export async function expectedPackSize(route: Route): Promise<PackEstimate> {
   const maxZoom = useTileAddress.getState().address?.maxZoom ?? OPENMAPTILES_MAX_ZOOM;
   // Tiles differ tenfold between regions, so the rider's own downloads soon outweigh the first guess.
   const packs = allPacks();
