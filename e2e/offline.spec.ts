@@ -17,7 +17,9 @@ function trackOf(id) {
   const track = points.map(({ lat, lon }) => `<trkpt lat="${lat}" lon="${lon}"/>`).join('');
   const gpx = `<gpx version="1.1"><trk><name>${id}</name><trkseg>${track}</trkseg></trk></gpx>`;
   const file = { name: `${id}.gpx`, mimeType: 'application/gpx+xml', buffer: Buffer.from(gpx) };
-  return { id, file, line: lineOf({ points, gaps: [] }) };
+  const line = lineOf({ points, gaps: [] });
+  const turns = reply.features[0].properties.voicehints.filter(([, command]) => command === 2 || command === 5);
+  return { id, file, line, turnsAtM: turns.map(([index]) => line.alongM[index]) };
 }
 
 const frontMap = (page) => page.getByTestId('map').filter({ visible: true }).last();
@@ -26,12 +28,13 @@ const drawn = (page) =>
   frontMap(page).evaluate(({ map }) => {
     const has = (layer) =>
       Boolean(map?.getLayer(layer) && map.queryRenderedFeatures({ layers: [layer] }).length);
-    return { roads: has('road'), labels: has('road-name') || has('place-name'), route: has('route-line') };
+    return { roads: has('road'), labels: has('road-name') || has('place-name'), route: has('route-line') || has('route-head-line') };
   });
 
 const EVERYTHING = { roads: true, labels: true, route: true };
 
 async function download(app, track) {
+  await app.tab('Library');
   await app.importGpx(track.file);
   await app.tap('Download Offline');
   await app.tap('Download');
@@ -62,16 +65,17 @@ async function rideOffline(app, page, track) {
   await openSaved(app, track);
   await app.tap('Start');
   await expect(app.button('Ride menu')).toBeVisible();
-  for (const fromM of [0, line.lengthM / 2, line.lengthM - 400]) {
+  const middleTurnM = track.turnsAtM.find((atM) => atM > 0.4 * line.lengthM);
+  for (const fromM of [0, middleTurnM - 150, line.lengthM - 200]) {
     let atM = fromM;
-    app.spoken.length = 0;
+    const saidBefore = app.spoken.length;
     await expect(async () => {
       atM = Math.min(atM + 10, line.lengthM);
       await app.moveTo({ ...pointAt(line, atM), speedMps: 6, courseDeg: bearingAt(line, atM) });
       const { lat, lng } = await frontMap(page).evaluate(({ map }) => map.getCenter());
       expect(distanceBetween({ lat, lon: lng }, pointAt(line, atM))).toBeLessThan(100);
       expect(await drawn(page)).toEqual(EVERYTHING);
-      expect(app.spoken.join()).toMatch(/left|right|exit|destination|arrive/i);
+      expect(app.spoken.slice(saidBefore).join()).toMatch(/left|right|exit|destination|arrive/i);
     }).toPass({ intervals: [200], timeout: 30_000 });
   }
 }
@@ -89,6 +93,7 @@ test('8. a downloaded route has its map and voice offline, also after a reload a
   await app.setOffline(true);
   await app.standIn.stop();
   await rideOffline(app, page, track);
+  expect(app.spoken.join()).toMatch(/ onto \w/);
   await app.shot('offline-ride');
   for (const button of ['Ride menu', 'Stop', 'End ride', 'Save']) await app.tap(button);
   await expect(page.getByRole('tablist')).toBeVisible();
