@@ -53,6 +53,8 @@ test('a fix moves the camera and the head of the line, and does not send the rou
     duration: 1000,
     easing: 'linear',
   });
+  update(fixAt(demo.points.length - 1, 3000));
+  expect(cameraStops.at(-1).duration).toBe(0);
 });
 
 test('after the rider pans, a change of padding leaves the view alone', async () => {

@@ -4,7 +4,7 @@ import type { Bounds } from '@core/model';
 import type { CameraMove, Insets, MapCamera } from '../types';
 
 const WORLD_DP = 512;
-const FIT = { marginDp: 32, maxZoom: 16 };
+const FIT = { marginDp: 38, maxZoom: 16 };
 const FOLLOW = { zoom: 16, shareFromTop: 0.72 };
 const MOVE_MS = 500;
 /** However much covers the map, this share of its width and height is kept to aim at. */

@@ -86,7 +86,7 @@ describe('fitting a box', () => {
     const { zoom } = moveFor({ kind: 'fit', bounds: [9.5, 47, 9.51, 47.2] }, covered, size);
     const heightDp =
       (tileAt({ lat: 47, lon: 0 }, 25).y - tileAt({ lat: 47.2, lon: 0 }, 25).y) * 512 * 2 ** (zoom - 25);
-    expect(heightDp).toBeCloseTo(300 - 64, 0);
+    expect(heightDp).toBeCloseTo(300 - 2 * 38, 0);
   });
 
   test('copes with a single point and with padding larger than the map', () => {

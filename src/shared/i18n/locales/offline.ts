@@ -65,7 +65,7 @@ export const en = {
 export const de: typeof en = {
   download: 'Offline speichern',
   manage: 'Offline-Karte',
-  promptTitle: 'Für unterwegs herunterladen?',
+  promptTitle: 'Offline speichern?',
   promptMessage: 'Speichert die Route mit Hinweisen und Straßennamen, dazu {{margin}} Karte auf jeder Seite.',
   estimate: 'Größe',
   about: 'ca. {{size}}',
