@@ -66,19 +66,17 @@ export const SavedRouteItem = memo(function SavedRouteItem({
             )}
           </View>
           <View style={styles.texts}>
-            <Text variant="heading" numberOfLines={3}>
+            <Text variant="strong" numberOfLines={4}>
               {name}
             </Text>
-            <Text>{figures}</Text>
-            <Text variant="label" color="textMuted">
-              {sourceText} · {dateText(Date.parse(createdAt))}
-            </Text>
+            <Text color="textMuted">{figures}</Text>
+            <OfflineStatus routeId={id} />
           </View>
         </Touchable>
         <View style={styles.footer}>
-          <View style={styles.status}>
-            <OfflineStatus routeId={id} />
-          </View>
+          <Text variant="caption" color="textMuted" style={styles.origin}>
+            {sourceText} · {dateText(Date.parse(createdAt))}
+          </Text>
           <View style={styles.actions}>
             <IconButton
               icon="pencil-outline"
@@ -132,6 +130,6 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  status: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  origin: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: space.xs },
   actions: { flexDirection: 'row' },
 }));

@@ -28,7 +28,7 @@ export const en = {
 };
 
 export const de: typeof en = {
-  title: 'Verlauf',
+  title: 'Fahrten',
   empty: 'Noch keine Fahrten',
   emptyHint: 'Fahrten, die du nach dem Beenden speicherst, stehen hier, nur auf diesem Gerät.',
   toMap: 'Zur Karte',

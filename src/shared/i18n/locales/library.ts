@@ -33,7 +33,7 @@ export const en = {
     dropped_other: '{{count}} invalid points were left out.',
     cutOff: 'This file is cut off',
     cutOffHint:
-      'It ends early, so the rest of the route may be missing. The first {{distance}} can be read. Export or download it again to get all of it.',
+      'The first {{distance}} can be read; the rest may be missing. Export or download it again to get all of it.',
     openPart: 'Open this part',
   },
   stages: {
@@ -49,7 +49,7 @@ export const en = {
 };
 
 export const de: typeof en = {
-  title: 'Bibliothek',
+  title: 'Routen',
   count_one: '{{count}} gespeicherte Route',
   count_other: '{{count}} gespeicherte Routen',
   empty: 'Keine gespeicherten Routen',
@@ -83,7 +83,7 @@ export const de: typeof en = {
     dropped_other: '{{count}} ungültige Punkte wurden ausgelassen.',
     cutOff: 'Diese Datei bricht ab',
     cutOffHint:
-      'Sie endet zu früh, der Rest der Route kann also fehlen. Lesbar sind die ersten {{distance}}. Exportiere oder lade sie noch einmal, um alles zu bekommen.',
+      'Die ersten {{distance}} sind lesbar, der Rest kann fehlen. Exportiere oder lade sie noch einmal, um alles zu bekommen.',
     openPart: 'Diesen Teil öffnen',
   },
   stages: {
