@@ -83,8 +83,8 @@ export function scenario(route, options = {}) {
     deps,
   } = options;
   const random = seededRandom(seed);
-  const ride = {
-    isOnline: options.isOnline ?? true,
+  let view;
+const ride = { isOnline: options.isOnline ?? true,
     t: options.t ?? 0,
     position: [0, 0],
     riddenM: 0,
@@ -113,8 +113,7 @@ export function scenario(route, options = {}) {
     async feed(...fixes) {
       const asked = ride.requests.length;
       void ride.runner.feed(fixes);
-      const view = ride.view;
-      ride.log.push({ ...view, riddenM: ride.riddenM, position: ride.position });
+      ride.log.push(Object.assign(view, { riddenM: ride.riddenM }));
       for (const figure of [view.progressM, view.leftM, view.leftS, view.speedMps, view.distanceM]) {
         if (!(figure >= 0 && figure < Infinity)) throw new Error(`A figure is ${figure}`);
       }
@@ -180,7 +179,7 @@ export function scenario(route, options = {}) {
       settings: () => ({ ...DEFAULT_SETTINGS, ...settings }),
       isOnline: () => ride.isOnline,
       stamp: newStamp,
-      onChange: (_, { events }) => void ride.events.push(...events.map((event) => ({ ...event, ...now() }))),
+      onChange(latest, { events }) { view = latest; ride.events.push(...events.map((event) => ({ ...event, ...now() }))); },
       ...deps,
     },
     { route, resume },

@@ -1,5 +1,5 @@
 import { bearingAt, distanceBetween, type Line, passesNear, pointAt, type Projection } from '@core/geometry';
-import { OFF_ROUTE } from '@core/model';
+import { ARRIVAL, OFF_ROUTE } from '@core/model';
 import { keepsItsLine } from '@core/reroute';
 
 import type { Guide } from './guide';
@@ -12,6 +12,7 @@ const LOOP_TAIL_M = 200;
 const EARLIER_PASS_BONUS_M = 15;
 const AGAINST_COURSE_M = 20;
 const NEARBY_M = 100;
+const BRISK_MPS = 10;
 const TANGLE = { withinM: 100, stepM: 50, longestM: 10_000 } as const;
 /** How far a rider follows a distant pass before it is taken for a shortcut and not for a crossing. */
 const PROOF_M = 50;
@@ -82,8 +83,7 @@ export function leadsNear({ line }: Guide, before: Lead[], { fix, previous }: Mo
  * The lead that the rider is back on. A pass within reach of the distance ridden needs no proof; any other
  * has to be followed for a while, since the way home often runs close by.
  */
-export function regainedPass(
-  { line }: Guide,
+export function regainedPass({ route, line, stops }: Guide,
   place: Place,
   motion: Motion,
   leads: Lead[],
@@ -96,10 +96,15 @@ export function regainedPass(
     seen &&
     previous &&
     fromSeenM < distanceBetween(seen, motion.smoothed);
+  // No fixes came for a while, in which the rider may have ridden any distance that a bicycle can.
+  const unseenM = seen && !place.isOff && !place.strikes ? (fix.t - seen.t) * BRISK_MPS : 0;
+  const isBoundForEnd = !keepsItsLine(route) && stops.every(({ atM }) => atM <= progressM);
   const isRegained = ({ alongM, firstM }: Lead): boolean => {
     const aheadM = alongM - progressM;
     const agreement = agreementAt(line, alongM, courseDeg);
     if (isTentative && agreement > 0.5 && alongM < line.lengthM - LOOP_TAIL_M) return true;
+    if (isBoundForEnd && alongM > line.lengthM - ARRIVAL.withinM) return true;
+    if (aheadM > 0 && aheadM < unseenM && agreement > -0.5) return true;
     if (aheadM < -strayM - NEARBY_M || aheadM > 2 * strayM + NEARBY_M) {
       return (alongM - firstM >= PROOF_M && !isTurningBack) || isTangle(line, progressM, alongM);
     }

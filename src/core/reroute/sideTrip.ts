@@ -4,7 +4,7 @@ import { type Address, ARRIVAL, type Route, type RoutePoint } from '@core/model'
 import { inRidingOrder } from '@core/turns';
 
 import { pieceOf, splice } from './splice';
-import { destinationOf, pointOf, stopMarksOf } from './stops';
+import { destinationOf, pointOf, startOf, stopMarksOf } from './stops';
 
 /** A side trip leaves this far before its place and returns this far after, so it can take a road through. */
 const SPAN_M = 50;
@@ -50,10 +50,10 @@ export function* withSideTrip(route: Route, trip: SideTrip, way: Route | null): 
   const marks = [...stopMarksOf(route), { stop, atM }].sort((a, b) => a.atM - b.atM);
   const { segment: index } = nearestOnLine(line, stop, atM, atM);
   const mark = { index, type: 'stop', side: null, street: stop.label, distanceFromStartM: atM } as const;
-  const start = route.vias[0] ?? pointOf('start', route.points[0]);
+  
   return {
     ...route,
-    vias: [start, ...marks.map((each) => each.stop), destinationOf(route)],
+    vias: [startOf(route), ...marks.map((each) => each.stop), destinationOf(route)],
     instructions: inRidingOrder(line, [...route.instructions, mark]),
   };
 }

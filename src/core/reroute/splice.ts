@@ -23,7 +23,7 @@ import {
 import { assembleRoute } from '@core/route';
 import { isTurn } from '@core/turns';
 
-import { destinationOf, pointOf, stopMarksOf } from './stops';
+import { destinationOf, startOf, stopMarksOf } from './stops';
 
 /** A turn this near a cut was meant for a rider who stays on the line. */
 const SEAM_M = 10;
@@ -98,9 +98,7 @@ export function* splice(base: Route, pieces: Piece[], keptStages: Stage[] = []):
     const turns = turnAtSeam(line, seam).map((turn) => ({ ...turn, street: old.at(-1)?.street ?? '' }));
     instructions = instructions.filter((turn) => !old.includes(turn)).concat(turns);
   }
-  const stops = pieces.flatMap((piece) => piece.stops);
-  const start = base.vias.find(({ kind }) => kind === 'start') ?? pointOf('start', points[0]);
-  const vias = base.vias.length + stops.length > 0 ? [start, ...stops, destinationOf(base)] : [];
+  const vias = [startOf(base), ...pieces.flatMap((piece) => piece.stops), destinationOf(base)];
   const moved = (index: number): number =>
     index < offsets[1] - 1 ? index : Math.max(offsets[1] - 1, index + points.length - base.points.length);
   const stages = keptStages.map(({ name, startIdx, endIdx }) => ({

@@ -26,9 +26,13 @@ export function stopMarksOf({ vias, instructions }: Route): StopMark[] {
 export const destinationOf = ({ vias, points }: Route): RoutePoint =>
   vias.find(({ kind }) => kind === 'destination') ?? pointOf('destination', points[points.length - 1]);
 
-export function isClosed({ points, distanceM, source }: Route): boolean {
-  const apartM = distanceBetween(points[0], points[points.length - 1]);
-  return source === 'roundtrip' || apartM < Math.min(CLOSED_WITHIN_M, distanceM / 10);
+/** A spliced route keeps the start of the one it came from, though its line begins elsewhere. */
+export const startOf = ({ vias, points }: Route): RoutePoint =>
+  vias.find(({ kind }) => kind === 'start') ?? pointOf('start', points[0]);
+
+export function isClosed(route: Route): boolean {
+  const apartM = distanceBetween(startOf(route), destinationOf(route));
+  return route.source === 'roundtrip' || apartM < Math.min(CLOSED_WITHIN_M, route.distanceM / 10);
 }
 
 /** Whether the line itself is what the rider came for, and not just one way to some places. */

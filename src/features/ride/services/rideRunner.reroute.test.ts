@@ -96,8 +96,13 @@ test('5b: a loop is never rejoined on a home stretch that happens to be near', a
   expect(ride.view.targetKind).toBe('loop');
 });
 
-test.each([
-  ['from behind', 1100, 18_900],
+test('a closed line from a router is still a loop after it has been rejoined', async () => {
+  const ride = scenario(planned(SQUARE));
+  await ride.go('0,0 500,0 500,-55 800,0 1500,0 1500,-55');
+  expect(ride.view.leftM).toBeGreaterThan(6000);
+});
+
+test.each([['from behind', 1100, 18_900],
   ['from ahead', 1500, 18_500],
 ])('a way that reaches its target along the line, %s, ends where it meets it', async (_, east, restM) => {
   const router = (points) => answer(points, [points[0], at(east, 55), at(east, 0), points[1]]);

@@ -27,7 +27,7 @@ export class RideRouting {
   review(t = this.t): Promise<void> | undefined {
     const { ride } = this;
     const { place, isPaused, isFinished, arrivedT, motion } = ride.state;
-    this.t = Math.max(this.t, t);
+    this.t = t;
     const isLost = place.isOff && !isPaused && !isFinished && arrivedT === null;
     if (isFinished) this.refining?.abort();
     if (isFinished || (!isLost && ride.errand?.kind === 'offRoute')) this.cancel();

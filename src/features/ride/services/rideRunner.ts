@@ -1,6 +1,7 @@
 import type { Fix } from '@core/model';
 import { NO_STREAK } from '@core/reroute';
 
+import { createFixClock } from './rideRunner.clock';
 import { RideCore } from './rideRunner.core';
 import type { Errand } from './rideRunner.errands';
 import { RideRouting } from './rideRunner.routing';
@@ -13,8 +14,7 @@ const PAST_AFTER_S = 10;
 export const createRideRunner: CreateRideRunner = (deps, start) => {
   const ride = new RideCore(deps, start);
   const routing = new RideRouting(ride, Boolean(start.isSimulated));
-  // The phone's clock and the fixes' may disagree, so age is counted from the promptest fix so far.
-  let leastLagS = Infinity;
+  const clock = createFixClock();
 
   async function change(act: () => Promise<void> | undefined | void, t?: number): Promise<void> {
     if (ride.state.isFinished) return;
@@ -27,8 +27,8 @@ export const createRideRunner: CreateRideRunner = (deps, start) => {
     const inOrder = fixes.filter(({ t }) => Number.isFinite(t)).sort((a, b) => a.t - b.t);
     const newestT = inOrder.at(-1)?.t;
     if (newestT === undefined) return Promise.resolve();
-    if (nowS !== undefined) leastLagS = Math.min(leastLagS, nowS - newestT);
-    const t = nowS === undefined ? newestT : nowS - leastLagS;
+    if (nowS !== undefined) clock.hear(newestT, nowS);
+    const t = nowS === undefined ? newestT : clock.at(nowS);
     const { cueDistancesM } = deps.settings();
     return change(() => {
       for (const fix of inOrder) ride.dispatch({ type: 'fix', fix, cueDistancesM }, t - fix.t > PAST_AFTER_S);
@@ -36,7 +36,7 @@ export const createRideRunner: CreateRideRunner = (deps, start) => {
   }
 
   function tick(nowS: number): Promise<void> {
-    const t = nowS - (Number.isFinite(leastLagS) ? leastLagS : 0);
+    const t = clock.at(nowS);
     return change(() => ride.dispatch({ type: 'tick', t }), t);
   }
 

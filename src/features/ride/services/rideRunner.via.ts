@@ -1,6 +1,6 @@
 import { finish, type Job } from '@core/job';
 import type { Address, Route, RoutePoint, RouteStamp } from '@core/model';
-import { keepsItsLine, planSideTrip, pointOf, pointsWith, withSideTrip } from '@core/reroute';
+import { keepsItsLine, planSideTrip, pointsWith, startOf, withSideTrip } from '@core/reroute';
 
 /** Asks the router for one route through some points. */
 export type Plan = (points: RoutePoint[]) => Promise<Route>;
@@ -39,6 +39,6 @@ export async function routeVia(
   run = runAtOnce,
 ): Promise<Route> {
   if (keepsItsLine(route)) return { ...(await takeSideTrip(route, place, fromM, plan, run)), ...stamp };
-  const start = route.vias[0] ?? pointOf('start', route.points[0]);
-  return { ...inPlaceOf(route, await plan([start, ...pointsWith(route, place, fromM, 0)])), ...stamp };
+  
+  return { ...inPlaceOf(route, await plan([startOf(route), ...pointsWith(route, place, fromM, 0)])), ...stamp };
 }
