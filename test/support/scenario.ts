@@ -84,7 +84,8 @@ export function scenario(route, options = {}) {
   } = options;
   const random = seededRandom(seed);
   let view;
-const ride = { isOnline: options.isOnline ?? true,
+  const ride = {
+    isOnline: options.isOnline ?? true,
     t: options.t ?? 0,
     position: [0, 0],
     riddenM: 0,
@@ -179,7 +180,10 @@ const ride = { isOnline: options.isOnline ?? true,
       settings: () => ({ ...DEFAULT_SETTINGS, ...settings }),
       isOnline: () => ride.isOnline,
       stamp: newStamp,
-      onChange(latest, { events }) { view = latest; ride.events.push(...events.map((event) => ({ ...event, ...now() }))); },
+      onChange(latest, { events }) {
+        view = latest;
+        ride.events.push(...events.map((event) => ({ ...event, ...now() })));
+      },
       ...deps,
     },
     { route, resume },

@@ -83,7 +83,8 @@ export function leadsNear({ line }: Guide, before: Lead[], { fix, previous }: Mo
  * The lead that the rider is back on. A pass within reach of the distance ridden needs no proof; any other
  * has to be followed for a while, since the way home often runs close by.
  */
-export function regainedPass({ route, line, stops }: Guide,
+export function regainedPass(
+  { route, line, stops }: Guide,
   place: Place,
   motion: Motion,
   leads: Lead[],

@@ -50,7 +50,7 @@ export function* withSideTrip(route: Route, trip: SideTrip, way: Route | null): 
   const marks = [...stopMarksOf(route), { stop, atM }].sort((a, b) => a.atM - b.atM);
   const { segment: index } = nearestOnLine(line, stop, atM, atM);
   const mark = { index, type: 'stop', side: null, street: stop.label, distanceFromStartM: atM } as const;
-  
+
   return {
     ...route,
     vias: [startOf(route), ...marks.map((each) => each.stop), destinationOf(route)],

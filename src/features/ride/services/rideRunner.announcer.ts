@@ -37,6 +37,7 @@ export function announcementOf(
 ): Announcement {
   switch (effect.type) {
     case 'cue': {
+      if (isCalm && effect.turns[0].type === 'uturn') return {};
       const text = cueText(effect.turns, effect.inM, units);
       const turnsAtM = effect.turns.flatMap((turn) =>
         turn.type === 'arrive' ? [] : [turn.distanceFromStartM],

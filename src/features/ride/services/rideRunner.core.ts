@@ -35,7 +35,7 @@ export class RideCore {
   streak: Streak = NO_STREAK;
   /** What the router is being asked for, and what it last failed at. */
   errand: Errand | null = null;
-  failure: { errand: Errand; message: string } | null = null;
+  failure: { errand: Errand; message: string; untilT: number } | null = null;
 
   private announcements: Announcement[] = [];
   private published: { route: RideView['route']; points: number };

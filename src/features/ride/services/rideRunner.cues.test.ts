@@ -104,11 +104,13 @@ test('8d: of a batch only the newest cue is spoken, and none that is out of date
 
 test('setting the clock in mid-ride does not silence the voice', async () => {
   const ride = scenario(loneTurn);
-  for (let east = 0; east < 2000; east += 5) await ride.runner.feed([ride.fix(east, 0)], ride.t + (east > 500 ? 90 : 0));
+  for (let east = 0; east < 2000; east += 5)
+    await ride.runner.feed([ride.fix(east, 0)], ride.t + (east > 500 ? 90 : 0));
   expect(ride.said).toHaveLength(3);
 });
 
-test.each([false, true])('10a, 10b: the last cue is early enough at speed (bare fixes: %s)',
+test.each([false, true])(
+  '10a, 10b: the last cue is early enough at speed (bare fixes: %s)',
   async (isBare) => {
     for (let phaseM = 0; phaseM < 40; phaseM += 2) {
       const route = planned('0,0 1200,0', [[1000 + phaseM, 'left']]);

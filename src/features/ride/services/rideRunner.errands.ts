@@ -30,7 +30,8 @@ import { inPlaceOf, type Plan, type RunJob, takeSideTrip } from './rideRunner.vi
 
 /** A reason for another route. All but the first are the rider's wish. */
 export type Errand =
-  | { kind: 'offRoute' | 'skipStop' | 'backToStart' }
+  | { kind: 'offRoute' | 'backToStart' }
+  | { kind: 'skipStop'; stop: RoutePoint }
   | { kind: 'changeStops'; points: RoutePoint[] }
   | { kind: 'addVia'; place: Address };
 
@@ -124,7 +125,7 @@ async function backToStart(at: Situation): Promise<Outcome> {
 /** Works out the new route, and leaves it to the runner to put it in place. */
 export function runErrand(errand: Errand, at: Situation): Promise<Outcome> {
   const { guide, place, stopsDone, arrivedT } = at.state;
-  const ahead = pointsAheadOf(at.state);
+
   switch (errand.kind) {
     case 'offRoute':
       return getBack(at);
@@ -136,7 +137,9 @@ export function runErrand(errand: Errand, at: Situation): Promise<Outcome> {
       if (arrivedT !== null)
         return changeStops([pointOf('destination', errand.place, errand.place.label)], at);
       return changeStops(pointsWith(guide.route, errand.place, place.progressM, stopsDone), at);
-    case 'skipStop':
-      return at.isOnline ? changeStops(ahead.slice(1), at) : keepLineWith(ahead.slice(1, -1), at);
+    case 'skipStop': {
+      const rest = pointsAheadOf(at.state).filter((point) => point !== errand.stop);
+      return at.isOnline ? changeStops(rest, at) : keepLineWith(rest.slice(0, -1), at);
+    }
   }
 }

@@ -19,7 +19,7 @@ describe.each([
   ['with bare positions', true],
 ])('%s', (_, isBare) => {
   const seeds = isBare ? SEEDS.slice(0, 5) : SEEDS;
-const start = (route, options) => scenario(route, { isBare, ...options });
+  const start = (route, options) => scenario(route, { isBare, ...options });
 
   test('1a: a loop begun nearer its end starts at its start', async () => {
     const ride = start(track(SQUARE));

@@ -11,7 +11,8 @@ test.each([
   ['14a: a flat hour', () => 500, 0, 30],
   ['14b: three hills', (east) => 600 - Math.abs(100 - (Math.min(east, 12_000) % 4000) / 20), 300, 30],
 ])('%s with 3 m of altitude noise', async (_, heightAt, gainM, toleranceM) => {
-  for (const seed of SEEDS.slice(0, 2)) { const random = seededRandom(seed);
+  for (const seed of SEEDS.slice(0, 2)) {
+    const random = seededRandom(seed);
     const ride = scenario(line);
     await ride.go('0,0 18000,0', {
       change: (east) => ({ altitudeM: heightAt(east) + 3 * gaussian(random) }),
@@ -40,7 +41,8 @@ test.each([false, true])('16c: the estimate learns a faster pace (bare fixes: %s
 
 describe.each([false, true])('bare fixes: %s', (isBare) => {
   test('17a: auto-pause', async () => {
-    for (const seed of SEEDS.slice(0, 5)) { const ride = scenario(line, { isBare, seed });
+    for (const seed of SEEDS.slice(0, 5)) {
+      const ride = scenario(line, { isBare, seed });
       await ride.go('0,0 3000,0');
       await ride.stand(300, 3);
       await ride.go('to 6000,0');

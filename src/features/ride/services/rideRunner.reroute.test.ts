@@ -102,7 +102,8 @@ test('a closed line from a router is still a loop after it has been rejoined', a
   expect(ride.view.leftM).toBeGreaterThan(6000);
 });
 
-test.each([['from behind', 1100, 18_900],
+test.each([
+  ['from behind', 1100, 18_900],
   ['from ahead', 1500, 18_500],
 ])('a way that reaches its target along the line, %s, ends where it meets it', async (_, east, restM) => {
   const router = (points) => answer(points, [points[0], at(east, 55), at(east, 0), points[1]]);
@@ -313,6 +314,15 @@ describe('stops', () => {
       pointsAhead: [cafe],
       routingError: null,
     });
+  });
+
+  test('a refused change keeps the route, and its message goes away in time', async () => {
+    const ride = scenario(withStops, { router: () => Promise.reject(new Problem('problem.badReply')) });
+    await ride.go('0,0 100,0');
+    await ride.runner.addVia(cafe);
+    expect(ride.view.routingError).toMatch(/^Routing unavailable/);
+    await ride.go('to 800,0');
+    expect(ride.view).toMatchObject({ route: withStops, routingError: null });
   });
 
   test('on a track, a new one is a side trip, which skipping it takes out again', async () => {

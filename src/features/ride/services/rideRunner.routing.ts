@@ -10,6 +10,8 @@ import { runAtOnce } from './rideRunner.via';
 
 /** A rider who has followed a route for this far has taken it on, and the next request need not wait. */
 const SETTLED_AFTER_M = 150;
+/** A wish that the router refused is offered for Retry this long. One that only waits for a connection stays. */
+const REFUSAL_SHOWN_S = 120;
 
 /** Gets a ride its new routes, with one request at a time. */
 export class RideRouting {
@@ -31,7 +33,9 @@ export class RideRouting {
     const isLost = place.isOff && !isPaused && !isFinished && arrivedT === null;
     if (isFinished) this.refining?.abort();
     if (isFinished || (!isLost && ride.errand?.kind === 'offRoute')) this.cancel();
-    if (isFinished || (!isLost && ride.failure?.errand.kind === 'offRoute')) ride.failure = null;
+    const isMoot =
+      ride.failure?.errand.kind === 'offRoute' ? !isLost : t > (ride.failure?.untilT ?? Infinity);
+    if (isFinished || isMoot) ride.failure = null;
     const hasSettled = !place.isOff && place.progressM - place.joinedAtM > SETTLED_AFTER_M;
     // A rider who has stopped is no longer turning routes down, but waiting for one.
     if (hasSettled || (motion?.isStanding && !ride.failure && !ride.errand)) ride.streak = NO_STREAK;
@@ -130,7 +134,7 @@ export class RideRouting {
     ride.tell({ event: { type: 'rerouted' } });
     const { event, text } =
       errand.kind === 'skipStop'
-        ? notice(stopSkippedText(at.state.guide.stops[at.state.stopsDone].stop.label))
+        ? notice(stopSkippedText(errand.stop.label))
         : announcementOfRoute(outcome, ride.joint.ownFromM - start.atM, units);
     ride.tell(ride.isCalm ? { event } : { event, text });
     if (!route.isRefined) void this.refine(route);
@@ -155,8 +159,10 @@ export class RideRouting {
     const heading = t('guidance.routingUnavailable');
     if (!ride.failure) ride.tell({ text: heading });
     // A wish of the rider's stays the thing to retry.
-    const kept = errand.kind === 'offRoute' ? (ride.failure?.errand ?? errand) : errand;
-    ride.failure = { errand: kept, message: withCause(heading, error) };
+    if (errand.kind !== 'offRoute' || (ride.failure?.errand.kind ?? 'offRoute') === 'offRoute') {
+      const untilT = ride.deps.isOnline() ? this.t + REFUSAL_SHOWN_S : Infinity;
+      ride.failure = { errand, message: withCause(heading, error), untilT };
+    }
     ride.streak = { ...ride.streak, lastT: this.t };
   }
 

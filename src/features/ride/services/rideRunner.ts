@@ -56,8 +56,10 @@ export const createRideRunner: CreateRideRunner = (deps, start) => {
     retry: () => change(() => routing.retry()),
     changeStops: async (points) => (points.length > 0 ? wish({ kind: 'changeStops', points }) : undefined),
     addVia: (place) => wish({ kind: 'addVia', place }),
-    skipStop: async () =>
-      ride.state.stopsDone < ride.state.guide.stops.length ? wish({ kind: 'skipStop' }) : undefined,
+    async skipStop() {
+      const stop = ride.state.guide.stops.at(ride.state.stopsDone)?.stop;
+      if (stop) await wish({ kind: 'skipStop', stop });
+    },
     backToStart: () => wish({ kind: 'backToStart' }),
     connectionChanged: () =>
       change(() => {

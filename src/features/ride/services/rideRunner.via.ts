@@ -39,6 +39,9 @@ export async function routeVia(
   run = runAtOnce,
 ): Promise<Route> {
   if (keepsItsLine(route)) return { ...(await takeSideTrip(route, place, fromM, plan, run)), ...stamp };
-  
-  return { ...inPlaceOf(route, await plan([startOf(route), ...pointsWith(route, place, fromM, 0)])), ...stamp };
+
+  return {
+    ...inPlaceOf(route, await plan([startOf(route), ...pointsWith(route, place, fromM, 0)])),
+    ...stamp,
+  };
 }
