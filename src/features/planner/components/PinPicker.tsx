@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { LatLon } from '@core/model';
+import { useWhereabouts } from '@features/location';
 import { type MapCamera, MapCanvas, type MapPin } from '@features/map';
 import { Button, Screen, Text } from '@shared/components';
 import { t } from '@shared/i18n';
@@ -26,6 +27,7 @@ export function PinPicker({
   onPick,
   onBack,
 }: PinPickerProps): ReactElement {
+  const fix = useWhereabouts((whereabouts) => whereabouts.fix);
   const [pin, setPin] = useState(initial);
   const [camera] = useState((): MapCamera | null => {
     const center = initial ?? otherPins.at(-1) ?? near;
@@ -43,6 +45,7 @@ export function PinPicker({
     <Screen title={pointRole.label} onBack={onBack} scrolls={false} footer={footer}>
       <MapCanvas
         camera={camera}
+        rider={fix ? { lat: fix.lat, lon: fix.lon } : undefined}
         pins={pin ? [...otherPins, { ...pin, ...pointRole, id: 'picked' }] : otherPins}
         onPress={setPin}
         onLongPress={setPin}

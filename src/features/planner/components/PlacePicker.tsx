@@ -62,25 +62,26 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
               near={near}
               onChoose={(address) => pick(placePoint(address))}
               onLink={onLink && openLink}
-            />
-            <Wrap>
-              {offersHere && canLocate ? (
+            >
+              <Wrap>
+                {offersHere && canLocate ? (
+                  <Button
+                    variant="tonal"
+                    icon="crosshairs-gps"
+                    label={t('planner.here')}
+                    onPress={() => pick(HERE)}
+                    style={styles.way}
+                  />
+                ) : null}
                 <Button
                   variant="tonal"
-                  icon="crosshairs-gps"
-                  label={t('planner.here')}
-                  onPress={() => pick(HERE)}
+                  icon="map-marker-plus-outline"
+                  label={t('planner.onMap')}
+                  onPress={() => setOnMap(true)}
                   style={styles.way}
                 />
-              ) : null}
-              <Button
-                variant="tonal"
-                icon="map-marker-plus-outline"
-                label={t('planner.onMap')}
-                onPress={() => setOnMap(true)}
-                style={styles.way}
-              />
-            </Wrap>
+              </Wrap>
+            </AddressSearch>
           </View>
         </Screen>
       )}
@@ -89,6 +90,6 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: space.md, padding: space.md },
+  body: { flex: 1, padding: space.md },
   way: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { explain } from '@shared/i18n';
 import { offerDraft } from '../services/calculation.service';
 import { changeDraft, type Draft } from '../store/draftStore';
 
-interface Calculation {
+export interface Calculation {
   isRunning: boolean;
   failure: string | null;
   calculate: () => void;

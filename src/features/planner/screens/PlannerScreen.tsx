@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useWhereabouts } from '@features/location';
 import { usePreferences } from '@features/preferences';
-import { Button, Card, IconButton, Notice, Screen } from '@shared/components';
+import { Card, IconButton, Screen, showToast } from '@shared/components';
 import { t } from '@shared/i18n';
-import { useIsOnline } from '@shared/network';
 
+import { CalculateBar } from '../components/CalculateBar';
 import { PointList } from '../components/PointList';
 import { ProfilePicker } from '../components/ProfilePicker';
 import { RoundTripOptions } from '../components/RoundTripOptions';
@@ -21,35 +21,26 @@ export function PlannerScreen(): ReactElement {
   const draft = useDraft();
   const defaultProfile = usePreferences((settings) => settings.defaultProfile);
   const { access, fix } = useWhereabouts();
-  const isOnline = useIsOnline();
   const profile = draft.profile ?? defaultProfile;
-  const { isRunning, failure, calculate } = useCalculation(draft, profile);
+  const calculation = useCalculation(draft, profile);
   const cannotLocate = access === 'denied' || access === 'off';
   const points = pointsInUse(draft).map((point) => (cannotLocate && point.type === 'here' ? OPEN : point));
   const [start] = points;
 
-  const footer = (
-    <>
-      {isOnline ? null : <Notice tone="caution" icon="wifi-off" text={t('planner.offline')} />}
-      {isOnline && failure ? <Notice tone="error" text={failure} /> : null}
-      <Button
-        label={t(failure ? 'common.retry' : 'planner.calculate')}
-        icon={failure ? 'refresh' : 'map-marker-path'}
-        isLarge
-        isBusy={isRunning}
-        isDisabled={!isOnline || points.some(({ type }) => type === 'open')}
-        onPress={calculate}
-      />
-    </>
-  );
+  const footer = <CalculateBar {...calculation} isComplete={points.every(({ type }) => type !== 'open')} />;
+
+  function clear(): void {
+    beginDraft();
+    showToast(t('planner.cleared'), {
+      action: { label: t('common.undo'), onPress: () => beginDraft(draft) },
+    });
+  }
 
   return (
     <Screen
       title={t('planner.title')}
       onBack={navigation.goBack}
-      actions={
-        <IconButton icon="broom" color="white" label={t('planner.clear')} onPress={() => beginDraft()} />
-      }
+      actions={<IconButton icon="broom" color="white" label={t('planner.clear')} onPress={clear} />}
       footer={footer}
     >
       <Card>

@@ -25,6 +25,8 @@ interface AddressSearchProps {
   trailing?: ReactNode;
   /** Takes the keyboard at once, with this text in the field. */
   initialText?: string;
+  /** Other ways to choose. They give way to results, which need the room above a keyboard. */
+  children?: ReactNode;
 }
 
 export function AddressSearch({
@@ -34,6 +36,7 @@ export function AddressSearch({
   onLink,
   trailing,
   initialText,
+  children,
 }: AddressSearchProps): ReactElement {
   const [text, setText] = useState(initialText ?? '');
   const isLink = linkIn(text) !== undefined;
@@ -116,6 +119,7 @@ export function AddressSearch({
           </ScrollView>
         </Card>
       ) : null}
+      {typed || isLoading || addresses.length > 0 ? null : children}
     </View>
   );
 }
