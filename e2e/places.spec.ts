@@ -6,7 +6,8 @@ import { expect, test } from './support/app';
 
 const busy = () => ({ status: 504, type: 'text/html', body: '<html></html>' });
 
-const commute = () => readSharedJson('world/brouter/replies/commute-alt0.geojson').features[0].geometry.coordinates;
+const commute = () =>
+  readSharedJson('world/brouter/replies/commute-alt0.geojson').features[0].geometry.coordinates;
 
 async function openCommute(app) {
   const points = commute().map(([lon, lat]) => `<trkpt lat="${lat}" lon="${lon}"/>`);
@@ -34,7 +35,10 @@ test('9. water loaded once appears at once offline, after a restart', async ({ a
   await page.reload();
   await app.tab('Library');
   await app.setOffline(true);
-  await app.button(/^To work/).first().click();
+  await app
+    .button(/^To work/)
+    .first()
+    .click();
   await expect(app.text('Weather unavailable')).toBeVisible();
   await app.tap('Show POIs');
   await expect(water).toHaveAttribute('aria-label', firstWater);
@@ -61,7 +65,10 @@ test('failed places and weather say so and recover, and a place becomes a side t
   await expect(app.text('Places may be missing. The service is busy.')).toBeVisible();
   services.overpass = working.overpass;
   await app.tap('Retry');
-  await app.button(/^Water, At /).first().click();
+  await app
+    .button(/^Water, At /)
+    .first()
+    .click();
   await expect.poll(() => app.standIn.requestsTo('brouter').length).toBeGreaterThan(0);
 });
 

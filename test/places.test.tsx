@@ -19,7 +19,9 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 
 const PATIENT = { timeout: 30_000 };
 const points = [47.1, 47.2].map((lat) => ({ lat, lon: 9.515 }));
-const route = finish(assembleRoute({ ...newStamp(), name: 'North', source: 'gpx', profile: 'trekking', points }));
+const route = finish(
+  assembleRoute({ ...newStamp(), name: 'North', source: 'gpx', profile: 'trekking', points }),
+);
 
 beforeEach(() => {
   useConnection.setState({ isOnline: true });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type CycleRouteWay, isMainRole, listRoutes } from '@core/discover';
+import type { Job } from '@core/job';
 import { type LatLon, Problem } from '@core/model';
 import { type Overpass, overpassBox, readElements } from '@shared/overpass';
 import type { CycleRouteSource } from '@shared/ports';
@@ -21,6 +22,19 @@ const memberSchema = z.object({
 });
 
 const isKnown = (point: LatLon | null): point is LatLon => point !== null;
+
+/** Adds the relations' ways to `ways`, and gives the ids of the routes that they are made of. */
+function* collectWays(reply: unknown[], ways: CycleRouteWay[]): Job<number[]> {
+  const children: number[] = [];
+  for (const { tags, members } of yield* readElements(reply, relationSchema)) {
+    if (tags.type === 'network') throw new Problem('discover.network');
+    for (const { type, ref, role, geometry } of yield* readElements(members, memberSchema)) {
+      if (type === 'way') ways.push({ id: ref, role, points: geometry.filter(isKnown) });
+      if (type === 'relation' && isMainRole(role)) children.push(ref);
+    }
+  }
+  return children;
+}
 
 export const createOverpassCycleRoutes = (overpass: Overpass): CycleRouteSource => ({
   async list(bbox, signal) {
@@ -43,17 +57,9 @@ export const createOverpassCycleRoutes = (overpass: Overpass): CycleRouteSource 
     for (let level = [id]; level.length > 0;) {
       if (asked.size > MAX_RELATIONS) throw new Problem('discover.tooLarge');
       const reply = await overpass(`(${level.map((one) => `rel(${one});`).join('')});out geom;`, signal);
-      level = [];
-      for (const { tags, members } of await runInSlices(readElements(reply, relationSchema), { signal })) {
-        if (tags.type === 'network') throw new Problem('discover.network');
-        for (const member of await runInSlices(readElements(members, memberSchema), { signal })) {
-          const { type, ref, role, geometry } = member;
-          if (type === 'way') ways.push({ id: ref, role, points: geometry.filter(isKnown) });
-          if (type !== 'relation' || !isMainRole(role) || asked.has(ref)) continue;
-          asked.add(ref);
-          level.push(ref);
-        }
-      }
+      const children = await runInSlices(collectWays(reply, ways), { signal });
+      level = [...new Set(children)].filter((child) => !asked.has(child));
+      level.forEach((child) => asked.add(child));
     }
     return ways;
   },
