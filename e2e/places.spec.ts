@@ -97,11 +97,12 @@ test('a discovered route is followed backwards as a stage', async ({ app, page }
     .filter({ visible: true })
     .evaluate(async ({ map }) => {
       while (map.isMoving()) await map.once('moveend');
-      return map.project([9.505, 47.18]);
+      const { x, y } = map.project([9.505, 47.18]);
+      return { x, y };
     });
   await page.getByTestId('map').filter({ visible: true }).click({ position: tapped });
   await expect(app.button(/^Follow route \(1\d\.\d\skm/)).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Reverse direction' }).click();
+  await page.getByRole('checkbox', { name: 'Reverse' }).click();
   await expectAccessible(page);
   await app.tap(/^Follow route \(1\d\.\d\skm/);
   await expect(page.getByRole('heading', { name: /^Liechtensteiner Rheintalroute \(35\), / })).toBeVisible();

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useMeasures } from '@features/preferences';
-import { Chip, Notice, Text, Wrap } from '@shared/components';
-import { StepSlider } from '@shared/components/StepSlider';
+import { Chip, Notice, StepSlider, Text, Wrap } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import type { StageChoice } from '../hooks/useStageChoice';

@@ -10,7 +10,7 @@ import { usePlaceChoice } from '../store/placeChoiceStore';
 /** The chosen places along a route, once the rider has asked for places. Never uses the network. */
 export function usePlacePins(route: Route | null | undefined): MapPin[] {
   const askedAt = usePlaceChoice((choice) => choice.askedAt);
-  const fromM = askedAt && askedAt.routeId === route?.id ? askedAt.progressM : 0;
+  const fromM = askedAt && askedAt.points === route?.points ? askedAt.progressM : 0;
   const { listing } = useCachedPlaces(askedAt && route ? route : null, fromM);
   return useMemo(() => {
     const pois = new Set(listing?.places.map(({ poi }) => poi));

@@ -36,8 +36,8 @@ export function usePlacesAhead(route: Route, getProgressM: () => number): Places
   }, [readProgressM]);
 
   useEffect(() => {
-    usePlaceChoice.setState({ askedAt: { routeId: route.id, progressM: fromM } });
-  }, [route.id, fromM]);
+    usePlaceChoice.setState({ askedAt: { points: route.points, progressM: fromM } });
+  }, [route.points, fromM]);
 
   const fetchMissing = useMemo(
     () =>

@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 
-import { POI_CATEGORIES, type PoiCategory } from '@core/model';
+import { POI_CATEGORIES, type PoiCategory, type Route } from '@core/model';
 
 interface PlaceChoice {
   /** In the order of `POI_CATEGORIES`. */
   categories: readonly PoiCategory[];
-  /** Where the rider last asked for places. Until then the map shows none. */
-  askedAt: { routeId: string; progressM: number } | null;
+  /** On which line and where the rider last asked for places. Until then the map shows none. */
+  askedAt: { points: Route['points']; progressM: number } | null;
 }
 
 export const usePlaceChoice = create<PlaceChoice>(() => ({ categories: ['water'], askedAt: null }));

@@ -4,6 +4,7 @@ import type { Route } from '@core/model';
 import type { StationWeather } from '@core/weather';
 import { useMeasures } from '@features/preferences';
 import { ListRow, Sheet, Text } from '@shared/components';
+import { useTextScale } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { ForecastFooter } from './ForecastFooter';
@@ -11,6 +12,8 @@ import { ForecastNotice } from './ForecastNotice';
 import { WindArrow } from './WindArrow';
 import { useRouteWeather } from '../hooks/useRouteWeather';
 import { stationTexts } from '../utils/stationTexts.utils';
+
+const LARGE_TEXT_SCALE = 1.4;
 
 interface StationRowProps {
   station: StationWeather;
@@ -21,12 +24,13 @@ interface StationRowProps {
 function StationRow({ station, place }: StationRowProps): ReactElement {
   const { time, temperature, rainAndWind } = stationTexts(station, useMeasures());
   const { windDirDeg, bearingDeg } = station;
+  const hasRoom = useTextScale() < LARGE_TEXT_SCALE;
   return (
     <ListRow
       title={`${time} · ${place}`}
-      description={rainAndWind}
+      description={hasRoom ? rainAndWind : `${temperature} · ${rainAndWind}`}
       leading={<WindArrow fromDeg={windDirDeg === null ? null : windDirDeg - bearingDeg} size={28} />}
-      trailing={<Text variant="title">{temperature}</Text>}
+      trailing={hasRoom ? <Text variant="title">{temperature}</Text> : null}
     />
   );
 }
