@@ -2,7 +2,7 @@ import { boundsOf, padBounds } from '@core/geometry';
 import type { Bounds, LatLon } from '@core/model';
 
 /** International, national, regional, local. */
-export const NETWORK_LEVELS = ['icn', 'ncn', 'rcn', 'lcn'] as const;
+const NETWORK_LEVELS = ['icn', 'ncn', 'rcn', 'lcn'] as const;
 
 export const NEARBY_M = 10_000;
 

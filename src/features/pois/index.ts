@@ -4,5 +4,5 @@ export { PlaceStorageRow } from './components/PlaceStorageRow';
 export { medalText } from './config/categoryLooks';
 export { usePlacePins } from './hooks/usePlacePins';
 export { localPlaces } from './services/localPlaces.service';
-export { createMedalWatch, type MedalWatch } from './services/medalWatch.service';
+export { createMedalWatch } from './services/medalWatch.service';
 export { createOverpassPlaces } from './services/overpassPlaces.service';

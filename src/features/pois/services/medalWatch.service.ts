@@ -8,7 +8,7 @@ import { hasStayedAt, isLingering, tilesAround, withFix } from '@core/places';
 import { placeCache, usePlaceCacheRevision } from './placeCache.repository';
 
 /** Takes every fix of one ride, paused or not, and gives the medals that it earns. Never rejects. */
-export type MedalWatch = (fix: Fix) => Promise<MedalPlace[]>;
+type MedalWatch = (fix: Fix) => Promise<MedalPlace[]>;
 
 interface Surroundings {
   centre: Fix;

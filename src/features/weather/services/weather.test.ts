@@ -4,7 +4,7 @@ import { answerFetchWith } from '@test/support/serviceFetch';
 import { forecast } from '@tools/standIn/forecast';
 
 import { localWeather } from './localWeather.service';
-import { createOpenMeteo } from './openMeteo.service';
+import { createOpenMeteo } from './openMeteoForecast.service';
 import { forecastAlong } from './routeForecast.service';
 
 const nowMs = Date.parse('2026-06-01T22:50:00Z');
