@@ -1,8 +1,6 @@
 export { keyValue } from './keyValue';
-export type { KeyValueStore } from './keyValue.types';
 export { decodeTrack, encodeTrack } from './packers';
 export { rideFormat, routeFormat } from './recordFormats';
-export type { Records } from './records.repository';
 export {
   createRecords,
   savedRides,

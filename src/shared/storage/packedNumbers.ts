@@ -29,7 +29,7 @@ export function packNumbers(values: (number | undefined)[], scale: number): stri
 }
 
 /** A missing value comes back as NaN. */
-export function unpackNumbers(text: string, scale: number): number[] {
+function unpackNumbers(text: string, scale: number): number[] {
   const values: number[] = [];
   let units = 0;
   let coded = 0;

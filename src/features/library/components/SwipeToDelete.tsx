@@ -35,8 +35,8 @@ export function SwipeToDelete({
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillClose={endSwipe}
       onSwipeableWillOpen={() => {
-        swipeable.current?.reset();
-        endSwipe();
+        // Only closing turns off the gesture with which an open row swallows taps.
+        swipeable.current?.close();
         onDelete();
       }}
       containerStyle={styles.row}
