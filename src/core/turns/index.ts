@@ -1,3 +1,4 @@
 export * from './hints';
 export * from './landmarks';
 export * from './shapeCues';
+export * from './survey';

@@ -1,55 +1,79 @@
 import type { Line } from '@core/geometry';
-import { type Job, STEPS_PER_YIELD } from '@core/job';
+import type { Job } from '@core/job';
 import type { Instruction } from '@core/model';
 
-import { offsetFrom, type Trace, traceOf, turnOver } from './trace';
+import { type Corner, cornersOf, isSameWay } from './corners';
+import { offsetFrom, turnOver } from './trace';
 
-const REACH_M = 15;
-const TURN_DEG = 45;
-const HAIRPIN_M = 32;
+/** A corner worth a cue. Only tiles can tell that it is a junction, and name it. */
+export interface CuedCorner extends Corner {
+  isJunction?: boolean;
+  street?: string;
+}
 
-function* turnsOn(line: Line, trace: Trace): Job<Instruction[]> {
-  const { atM, index, x, y } = trace;
-  const groups: { first: number; last: number; peak: number; deg: number }[] = [];
-  for (let vertex = 1; vertex < atM.length - 1; vertex++) {
-    if (vertex % STEPS_PER_YIELD === 0) yield;
-    if (atM[vertex] < REACH_M || atM[atM.length - 1] - atM[vertex] < REACH_M) continue;
-    const deg = turnOver(trace, vertex, vertex, REACH_M, REACH_M);
-    if (Math.abs(deg) < TURN_DEG) continue;
-    const group = groups.at(-1);
-    const isSameWay = group && (group.deg * deg > 0 || Math.max(Math.abs(deg), Math.abs(group.deg)) > 150);
-    if (!group || !isSameWay || atM[vertex] - atM[group.last] > HAIRPIN_M) {
-      groups.push({ first: vertex, last: vertex, peak: vertex, deg });
-      continue;
-    }
-    group.last = vertex;
-    if (Math.abs(deg) > Math.abs(group.deg) + 1) Object.assign(group, { peak: vertex, deg });
+/** Without a map, a gentler corner is more often a bend than a turn. */
+export const SHAPE_TURN_DEG = 45;
+
+const ANGLES = { slightUnderDeg: 45, sharpOverDeg: 120, hairpinOverDeg: 145 };
+
+/** Corners to one side that are this close are one curve. */
+const CURVE_M = { onBend: 35, betweenJunctions: 18 };
+
+/** A curve's whole angle is taken from this far outside it. */
+const CURVE_REACH_M = 18;
+
+/** The line has turned round where it is back within `withinM` of itself after `afterM`. */
+const RETURN = { afterM: 30, withinM: 7 };
+
+function continuesCurve(before: CuedCorner, corner: CuedCorner): boolean {
+  const apartM = corner.trace.atM[corner.vertex] - corner.trace.atM[before.vertex];
+  const limitM = before.isJunction || corner.isJunction ? CURVE_M.betweenJunctions : CURVE_M.onBend;
+  return before.trace === corner.trace && apartM <= limitM && isSameWay(before.turnDeg, corner.turnDeg);
+}
+
+function turnsRound(first: Corner, last: Corner): boolean {
+  const { x, y } = first.trace;
+  const [backX, backY] = offsetFrom(first.trace, first.vertex, -RETURN.afterM);
+  const [onX, onY] = offsetFrom(last.trace, last.vertex, RETURN.afterM);
+  const apartX = x[first.vertex] + backX - x[last.vertex] - onX;
+  const apartY = y[first.vertex] + backY - y[last.vertex] - onY;
+  return Math.hypot(apartX, apartY) < RETURN.withinM;
+}
+
+function cueFor(curve: CuedCorner[]): Instruction {
+  const [first, last] = [curve[0], curve[curve.length - 1]];
+  const peakDeg = Math.max(...curve.map(({ turnDeg }) => Math.abs(turnDeg)));
+  const { index, atM, turnDeg } =
+    curve.find(({ isJunction }) => isJunction) ??
+    curve.find((corner) => Math.abs(corner.turnDeg) > 0.8 * peakDeg) ??
+    first;
+  const side = turnDeg < 0 ? 'left' : 'right';
+  const cue: Instruction = { index, type: side, side, street: last.street ?? '', distanceFromStartM: atM };
+  const wholeDeg = Math.max(
+    peakDeg,
+    Math.abs(turnOver(first.trace, first.vertex, last.vertex, CURVE_REACH_M)),
+  );
+  if (wholeDeg < ANGLES.slightUnderDeg) return { ...cue, type: 'slight' };
+  if (wholeDeg <= ANGLES.sharpOverDeg) return cue;
+  if (turnsRound(first, last)) return { ...cue, type: 'uturn', side: null };
+  const isBend = wholeDeg > ANGLES.hairpinOverDeg && !curve.some(({ isJunction }) => isJunction);
+  return isBend ? { ...cue, type: 'sharp', isBend } : { ...cue, type: 'sharp' };
+}
+
+/** A helix would otherwise be one endless curve. */
+const MAX_CURVE_CORNERS = 6;
+
+export function* cuesFor(corners: CuedCorner[]): Job<Instruction[]> {
+  const cues: Instruction[] = [];
+  for (let first = 0, next = 1; first < corners.length; first = next++) {
+    const limit = Math.min(corners.length, first + MAX_CURVE_CORNERS);
+    while (next < limit && continuesCurve(corners[next - 1], corners[next])) next++;
+    if (cues.push(cueFor(corners.slice(first, next))) % 128 === 0) yield;
   }
-  return groups.map(({ first, last, peak, deg }): Instruction => {
-    const side = deg < 0 ? 'left' : 'right';
-    const turn = {
-      index: index[peak],
-      side,
-      street: '',
-      distanceFromStartM: line.alongM[index[peak]],
-    } as const;
-    const wholeDeg = Math.abs(turnOver(trace, first, last, REACH_M, REACH_M));
-    const [backX, backY] = offsetFrom(trace, first, -30);
-    const [onX, onY] = offsetFrom(trace, last, 30);
-    if (Math.hypot(x[first] + backX - x[last] - onX, y[first] + backY - y[last] - onY) < 8) {
-      return { ...turn, type: 'uturn', side: null };
-    }
-    if (wholeDeg > 150) return { ...turn, type: 'sharp', isBend: true };
-    return { ...turn, type: wholeDeg > 120 ? 'sharp' : side };
-  });
+  return cues;
 }
 
 /** The turns that a line's shape alone shows. */
 export function* turnsFromShape(line: Line): Job<Instruction[]> {
-  const runs: Instruction[][] = [];
-  for (const [run, first] of [0, ...line.gaps].entries()) {
-    const last = (line.gaps[run] ?? line.points.length) - 1;
-    runs.push(yield* turnsOn(line, yield* traceOf(line, first, last)));
-  }
-  return runs.flat();
+  return yield* cuesFor(yield* cornersOf(line, { minDeg: SHAPE_TURN_DEG, countsJogs: false }));
 }

@@ -16,7 +16,8 @@ const MIN_STEP_M = 2.5;
 /** Far more path than this circle needs to be crossed is a rider standing about. */
 const KNOT = { radiusM: 18, minPathM: 70 };
 
-const JITTER = { underStepM: 14, passes: 3 };
+/** A block of vertices is smoothed once for each of these sines that enough of its swerves exceed. */
+const JITTER = { block: 32, minSwerves: 6, sines: [0.24, 0.5, 0.6], underStepM: 14 };
 
 function* flatten({ points }: Line, first: number, last: number): Job<Trace> {
   const trace: Trace = { x: [0], y: [0], atM: [0], index: [first] };
@@ -60,24 +61,66 @@ function* flatten({ points }: Line, first: number, last: number): Job<Trace> {
   return trace;
 }
 
-function* calm({ x, y, atM }: Trace): Job<void> {
-  for (let pass = 0; pass < JITTER.passes; pass++) {
-    let [beforeX, beforeY] = [x[0], y[0]];
-    for (let vertex = 1; vertex < x.length - 1; vertex++) {
-      if (vertex % STEPS_PER_YIELD === 0) yield;
-      const hereX = x[vertex];
-      const hereY = y[vertex];
-      if (atM[vertex + 1] - atM[vertex - 1] < 2 * JITTER.underStepM) {
-        x[vertex] = (beforeX + 2 * hereX + x[vertex + 1]) / 4;
-        y[vertex] = (beforeY + 2 * hereY + y[vertex + 1]) / 4;
-      }
-      beforeX = hereX;
-      beforeY = hereY;
+/** Close points that swerve left and right in turn are a receiver's error, not a road. */
+function passesNeeded({ x, y, atM }: Trace, first: number, last: number): number {
+  const swerves: number[] = [];
+  let previousSine = 0;
+  for (let vertex = first; vertex <= last; vertex++) {
+    const beforeM = atM[vertex] - atM[vertex - 1];
+    const afterM = atM[vertex + 1] - atM[vertex];
+    if (beforeM + afterM > 2 * JITTER.underStepM) {
+      previousSine = 0;
+      continue;
+    }
+    const cross =
+      (x[vertex] - x[vertex - 1]) * (y[vertex + 1] - y[vertex]) -
+      (y[vertex] - y[vertex - 1]) * (x[vertex + 1] - x[vertex]);
+    const sine = cross / (beforeM * afterM);
+    if (sine * previousSine < -(JITTER.sines[0] ** 2)) swerves.push(-sine * previousSine);
+    previousSine = sine;
+  }
+  const swerve = swerves.sort((a, b) => b - a)[JITTER.minSwerves - 1] ?? 0;
+  return JITTER.sines.filter((sine) => swerve > sine ** 2).length;
+}
+
+function smoothOnce({ x, y, atM }: Trace, first: number, last: number): void {
+  let beforeX = x[first - 1];
+  let beforeY = y[first - 1];
+  for (let vertex = first; vertex <= last; vertex++) {
+    const hereX = x[vertex];
+    const hereY = y[vertex];
+    if (atM[vertex + 1] - atM[vertex - 1] < 4 * JITTER.underStepM) {
+      x[vertex] = (beforeX + 2 * hereX + x[vertex + 1]) / 4;
+      y[vertex] = (beforeY + 2 * hereY + y[vertex + 1]) / 4;
+    }
+    beforeX = hereX;
+    beforeY = hereY;
+  }
+}
+
+function* calm(trace: Trace): Job<void> {
+  const { x, y, atM } = trace;
+  const blocks: { first: number; last: number; passes: number }[] = [];
+  for (let first = 1; first < x.length - 1; first += JITTER.block) {
+    const last = Math.min(x.length - 2, first + JITTER.block - 1);
+    blocks.push({ first, last, passes: passesNeeded(trace, first, last) });
+    if (first % STEPS_PER_YIELD === 1) yield;
+  }
+  if (blocks.every(({ passes }) => passes === 0)) return;
+  for (let pass = 1; pass <= JITTER.sines.length; pass++) {
+    for (let block = 0; block < blocks.length; block++) {
+      const { first, last, passes } = blocks[block];
+      // A calm block beside a jittery one is more likely chance than a change of receiver.
+      const wanted = Math.max(passes, blocks[block - 1]?.passes ?? 0, blocks[block + 1]?.passes ?? 0);
+      if (wanted >= pass) smoothOnce(trace, first, last);
+      if (first % STEPS_PER_YIELD === 1) yield;
     }
   }
   for (let vertex = 1; vertex < x.length; vertex++) {
     if (vertex % STEPS_PER_YIELD === 0) yield;
-    atM[vertex] = atM[vertex - 1] + Math.hypot(x[vertex] - x[vertex - 1], y[vertex] - y[vertex - 1]);
+    const eastM = x[vertex] - x[vertex - 1];
+    const northM = y[vertex] - y[vertex - 1];
+    atM[vertex] = atM[vertex - 1] + (eastM * eastM + northM * northM) ** 0.5;
   }
 }
 
@@ -99,8 +142,8 @@ export function offsetFrom({ x, y, atM }: Trace, vertex: number, reachM: number)
 }
 
 /** The change of direction from before one vertex to after another. Negative is left. */
-export function turnOver(trace: Trace, first: number, last: number, beforeM: number, afterM: number): number {
-  const [backX, backY] = offsetFrom(trace, first, -beforeM);
-  const [onX, onY] = offsetFrom(trace, last, afterM);
+export function turnOver(trace: Trace, first: number, last: number, reachM: number): number {
+  const [backX, backY] = offsetFrom(trace, first, -reachM);
+  const [onX, onY] = offsetFrom(trace, last, reachM);
   return (Math.atan2(backX * onY - backY * onX, -backX * onX - backY * onY) * 180) / Math.PI;
 }

@@ -1,3 +1,37 @@
-export const en = {};
+export const en = {
+  profile: 'Elevation profile',
+  dragHint: 'Drag to see a place on the map',
+  reading: 'At {{distance}}: {{height}}, {{grade}}',
+  none: 'This route has no elevation, so its gain and climbs are unknown.',
+  noClimbs: 'No climbs on this route.',
+  category: 'Category {{category}} climb',
+  categoryShort: 'Cat {{category}}',
+  beyondCategory: 'Hors catégorie climb',
+  climbSize: '{{length}} at {{grade}}',
+  climbPlace: '{{ascent}} up, after {{start}}',
+  climbAtStart: '{{ascent}} up, from the start',
+  moreClimbs: 'More climbs ({{number}})',
+  climbIn: 'Climb in {{distance}}',
+  climbFigures: '{{length}} · {{grade}} · {{ascent}} up',
+  gradeAhead: '{{grade}} ahead',
+  ascentLeft: '{{ascent}} to climb',
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  profile: 'Höhenprofil',
+  dragHint: 'Zieh, um die Stelle zu sehen',
+  reading: 'Bei {{distance}}: {{height}}, {{grade}}',
+  none: 'Diese Route hat keine Höhendaten. Höhenmeter und Anstiege sind daher unbekannt.',
+  noClimbs: 'Keine Anstiege auf dieser Route.',
+  category: 'Anstieg der Kategorie {{category}}',
+  categoryShort: 'Kat. {{category}}',
+  beyondCategory: 'Anstieg der höchsten Kategorie',
+  climbSize: '{{length}} mit {{grade}}',
+  climbPlace: '{{ascent}} bergauf, nach {{start}}',
+  climbAtStart: '{{ascent}} bergauf, ab dem Start',
+  moreClimbs: 'Weitere Anstiege ({{number}})',
+  climbIn: 'Anstieg in {{distance}}',
+  climbFigures: '{{length}} · {{grade}} · {{ascent}} hoch',
+  gradeAhead: '{{grade}} voraus',
+  ascentLeft: 'noch {{ascent}} hoch',
+};

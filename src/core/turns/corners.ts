@@ -1,0 +1,90 @@
+import { type Line, RADIANS_PER_DEG } from '@core/geometry';
+import { type Job, STEPS_PER_YIELD } from '@core/job';
+
+import { type Trace, traceOf, turnOver } from './trace';
+
+/** A place where a line changes its direction more than it does nearby. */
+export interface Corner {
+  trace: Trace;
+  vertex: number;
+  /** Into the line's points, and along it. */
+  index: number;
+  atM: number;
+  /** Negative is left. */
+  turnDeg: number;
+}
+
+/** Directions are taken over this much line before and after a corner. */
+const REACH_M = 13;
+
+/** Crossing a road to an offset side street is two corners so close that, from further off, they cancel. */
+const JOG = { reachM: 4, minDeg: 65 };
+
+const cosineOf = (deg: number): number => Math.cos(deg * RADIANS_PER_DEG);
+
+/** A quick test without trigonometry, which most vertices fail. */
+function bendsAt({ x, y }: Trace, behind: number, vertex: number, ahead: number, maxCosine: number): boolean {
+  const inX = x[vertex] - x[behind];
+  const inY = y[vertex] - y[behind];
+  const outX = x[ahead] - x[vertex];
+  const outY = y[ahead] - y[vertex];
+  return (
+    inX * outX + inY * outY <= maxCosine * ((inX * inX + inY * inY) * (outX * outX + outY * outY)) ** 0.5
+  );
+}
+
+export interface CornerRule {
+  minDeg: number;
+  countsJogs: boolean;
+}
+
+const APART_M = 12;
+
+/** Turning right round looks the same to the left and to the right. */
+export const isSameWay = (firstDeg: number, secondDeg: number): boolean =>
+  firstDeg * secondDeg > 0 || Math.max(Math.abs(firstDeg), Math.abs(secondDeg)) > 160;
+
+function* addCorners(
+  corners: Corner[],
+  line: Line,
+  trace: Trace,
+  { minDeg, countsJogs }: CornerRule,
+): Job<void> {
+  const { atM } = trace;
+  const [maxCosine, maxJogCosine] = [cosineOf(minDeg * 0.8), cosineOf(JOG.minDeg)];
+  const endM = atM[atM.length - 1];
+  let latest: Corner | undefined;
+  let behind = 0;
+  let ahead = 1;
+  for (let vertex = 1; atM[vertex] < endM - REACH_M; vertex++) {
+    if (vertex % STEPS_PER_YIELD === 0) yield;
+    const hereM = atM[vertex];
+    if (hereM < REACH_M) continue;
+    while (atM[behind + 1] <= hereM - REACH_M) behind++;
+    while (atM[ahead] < hereM + REACH_M) ahead++;
+    const mayJog = countsJogs && bendsAt(trace, vertex - 1, vertex, vertex + 1, maxJogCosine);
+    if (!mayJog && !bendsAt(trace, behind, vertex, ahead, maxCosine)) continue;
+
+    let turnDeg = turnOver(trace, vertex, vertex, REACH_M);
+    const jogDeg = mayJog ? turnOver(trace, vertex, vertex, JOG.reachM) : 0;
+    if (Math.abs(jogDeg) > Math.max(JOG.minDeg, Math.abs(turnDeg))) turnDeg = jogDeg;
+    if (Math.abs(turnDeg) < minDeg) continue;
+    if (latest && hereM - atM[latest.vertex] < APART_M && isSameWay(latest.turnDeg, turnDeg)) {
+      if (Math.abs(turnDeg) <= Math.abs(latest.turnDeg)) continue;
+      corners.pop();
+    }
+    const index = trace.index[vertex];
+    latest = { trace, vertex, index, atM: line.alongM[index], turnDeg };
+    corners.push(latest);
+  }
+}
+
+export function* cornersOf(line: Line, rule: CornerRule): Job<Corner[]> {
+  const corners: Corner[] = [];
+  for (const [run, first] of [0, ...line.gaps].entries()) {
+    const last = (line.gaps[run] ?? line.points.length) - 1;
+    if (first < last) yield* addCorners(corners, line, yield* traceOf(line, first, last), rule);
+    yield;
+  }
+  return corners;
+}

@@ -1,0 +1,65 @@
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { lineOf, pointAt } from '@core/geometry';
+import type { LatLon, Route } from '@core/model';
+import { Notice, Text } from '@shared/components';
+import { space } from '@shared/design';
+import { t } from '@shared/i18n';
+
+import { ClimbList } from './ClimbList';
+import { GradeLegend } from './GradeLegend';
+import { CHART_HEIGHT, ProfileChart } from './ProfileChart';
+import { useHeights } from '../hooks/useHeights';
+
+interface ElevationProfileProps {
+  route: Route;
+  /** The place that the rider has marked on the profile. It stays until the route changes. */
+  onScrub: (point: LatLon | null) => void;
+}
+
+function MarkableProfile({ route, onScrub }: ElevationProfileProps): ReactElement {
+  const { points, gaps, climbs } = route;
+  const heights = useHeights(route);
+  const [markedM, setMarkedM] = useState<number | null>(null);
+  const listener = useRef(onScrub);
+  useEffect(() => {
+    listener.current = onScrub;
+  });
+  useEffect(() => () => listener.current(null), []);
+
+  const mark = useCallback(
+    (atM: number) => {
+      setMarkedM(atM);
+      listener.current(pointAt(lineOf({ points, gaps }), atM));
+    },
+    [points, gaps],
+  );
+
+  if (!heights) return <View style={styles.waiting} />;
+  return (
+    <View style={styles.profile}>
+      <ProfileChart route={route} heights={heights} markedM={markedM} onMark={mark} />
+      {climbs.length > 0 ? (
+        <>
+          <GradeLegend />
+          <ClimbList climbs={climbs} onMark={mark} />
+        </>
+      ) : (
+        <Text variant="label" color="textMuted">
+          {t('elevation.noClimbs')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ElevationProfile({ route, onScrub }: ElevationProfileProps): ReactElement {
+  if (!route.hasElevation) return <Notice text={t('elevation.none')} />;
+  return <MarkableProfile key={`${route.id} ${route.distanceM}`} route={route} onScrub={onScrub} />;
+}
+
+const styles = StyleSheet.create({
+  profile: { gap: space.sm },
+  waiting: { height: CHART_HEIGHT },
+});

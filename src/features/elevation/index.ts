@@ -1,0 +1,2 @@
+export { ElevationProfile } from './components/ElevationProfile';
+export { NextClimb } from './components/NextClimb';
