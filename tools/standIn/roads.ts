@@ -33,7 +33,7 @@ const MAX_STEP_M = 40;
 const AVOIDED_COST = 2;
 const LON_SCALE = metresPerDegLon(47.15);
 
-export interface Road {
+interface Road {
   cost: number;
   way: OsmWay;
 }
