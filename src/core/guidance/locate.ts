@@ -13,7 +13,7 @@ const WRONG_WAY = { afterM: 65, tentativeAfterM: 30, endsAfterM: 30 } as const;
 const TENTATIVE_FOR_M = 100;
 const LEAP_M = 40;
 /** A first fix this near the start is at the start, so that noise does not hide a turn in the first metres. */
-const AT_START_M = 22;
+const AT_START_M = 20;
 /** How far a winding road may lead in an outage, beyond twice the straight line. */
 const WINDING_M = 1500;
 /** A line of far-apart points raises alarms again only once it has traced the road for this far. */
@@ -41,7 +41,8 @@ function sightingOf(
 function join(guide: Guide, before: Place, motion: Motion): Located | undefined {
   const alongM = firstPass(guide, motion, before.isOff ? OFF_ROUTE.backWithinM : OFF_ROUTE.beyondM);
   if (alongM === undefined) return undefined;
-  const atM = alongM < AT_START_M && !motion.previous ? 0 : alongM;
+  const isAtStart = alongM < TENTATIVE_FOR_M && distanceBetween(motion.fix, guide.line.points[0]) < AT_START_M;
+ const atM = isAtStart && !motion.previous ? 0 : alongM;
   return [{ ...placeAt(before, atM, motion.fix), isTentative: alongM > TENTATIVE_FOR_M }, true];
 }
 
