@@ -41,8 +41,9 @@ function sightingOf(
 function join(guide: Guide, before: Place, motion: Motion): Located | undefined {
   const alongM = firstPass(guide, motion, before.isOff ? OFF_ROUTE.backWithinM : OFF_ROUTE.beyondM);
   if (alongM === undefined) return undefined;
-  const isAtStart = alongM < TENTATIVE_FOR_M && distanceBetween(motion.fix, guide.line.points[0]) < AT_START_M;
- const atM = isAtStart && !motion.previous ? 0 : alongM;
+  const isAtStart =
+    alongM < TENTATIVE_FOR_M && distanceBetween(motion.fix, guide.line.points[0]) < AT_START_M;
+  const atM = isAtStart && !motion.previous ? 0 : alongM;
   return [{ ...placeAt(before, atM, motion.fix), isTentative: alongM > TENTATIVE_FOR_M }, true];
 }
 
