@@ -22,7 +22,7 @@ interface Share {
   bytes: number;
 }
 
-export interface StoredBox extends PackBox, Share {
+interface StoredBox extends PackBox, Share {
   /** As the device counted them on completion, to check against later. */
   deviceTiles: number;
 }

@@ -2,7 +2,7 @@ import type { Bounds } from '@core/model';
 import type { BoxCounts } from '@core/offline';
 import type { TileAddress } from '@features/map';
 
-export interface BoxOrder {
+interface BoxOrder {
   routeId: string;
   /** Its place in the route's chain. */
   box: number;
@@ -14,7 +14,7 @@ export interface BoxOrder {
   onError: () => void;
 }
 
-export interface BoxTransfer {
+interface BoxTransfer {
   /** Rejects if the transfer has ended without the box. */
   counts(): Promise<BoxCounts>;
   stop(): Promise<void>;
