@@ -1,7 +1,7 @@
 import { type Line, RADIANS_PER_DEG } from '@core/geometry';
 import { type Job, STEPS_PER_YIELD } from '@core/job';
 
-import { type Trace, traceOf, turnOver } from './trace';
+import { offsetFrom, type Trace, traceOf, turnOver } from './trace';
 
 /** A place where a line changes its direction more than it does nearby. */
 export interface Corner {
@@ -12,6 +12,8 @@ export interface Corner {
   atM: number;
   /** Negative is left. */
   turnDeg: number;
+  /** Its angle shows only over a few metres. */
+  isJog: boolean;
 }
 
 /** Directions are taken over this much line before and after a corner. */
@@ -33,16 +35,31 @@ function bendsAt({ x, y }: Trace, behind: number, vertex: number, ahead: number,
   );
 }
 
-export interface CornerRule {
+/** The quick test looks as far as the next vertices, where a corner can seem gentler. */
+const QUICK_TEST_SHARE = 0.8;
+
+interface CornerRule {
   minDeg: number;
   countsJogs: boolean;
 }
 
 const APART_M = 12;
 
+/** Without a map, a gentler corner is more often a bend than a turn. */
+export const SHAPE_TURN_DEG = 45;
+
+export const TURN_ROUND_DEG = 160;
+
 /** Turning right round looks the same to the left and to the right. */
 export const isSameWay = (firstDeg: number, secondDeg: number): boolean =>
-  firstDeg * secondDeg > 0 || Math.max(Math.abs(firstDeg), Math.abs(secondDeg)) > 160;
+  firstDeg * secondDeg > 0 || Math.max(Math.abs(firstDeg), Math.abs(secondDeg)) > TURN_ROUND_DEG;
+
+/** Every vertex near a U-turn has the same angle. At its tip, both legs lead furthest away. */
+function sharpnessOf(trace: Trace, vertex: number, turnDeg: number): number {
+  if (Math.abs(turnDeg) <= TURN_ROUND_DEG) return Math.abs(turnDeg);
+  const legsM = [-REACH_M, REACH_M].map((reachM) => Math.hypot(...offsetFrom(trace, vertex, reachM)));
+  return 180 + Math.min(...legsM);
+}
 
 function* addCorners(
   corners: Corner[],
@@ -51,7 +68,7 @@ function* addCorners(
   { minDeg, countsJogs }: CornerRule,
 ): Job<void> {
   const { atM } = trace;
-  const [maxCosine, maxJogCosine] = [cosineOf(minDeg * 0.8), cosineOf(JOG.minDeg)];
+  const [maxCosine, maxJogCosine] = [cosineOf(minDeg * QUICK_TEST_SHARE), cosineOf(JOG.minDeg)];
   const endM = atM[atM.length - 1];
   let latest: Corner | undefined;
   let behind = 0;
@@ -65,16 +82,17 @@ function* addCorners(
     const mayJog = countsJogs && bendsAt(trace, vertex - 1, vertex, vertex + 1, maxJogCosine);
     if (!mayJog && !bendsAt(trace, behind, vertex, ahead, maxCosine)) continue;
 
-    let turnDeg = turnOver(trace, vertex, vertex, REACH_M);
+    const wideDeg = turnOver(trace, vertex, vertex, REACH_M);
     const jogDeg = mayJog ? turnOver(trace, vertex, vertex, JOG.reachM) : 0;
-    if (Math.abs(jogDeg) > Math.max(JOG.minDeg, Math.abs(turnDeg))) turnDeg = jogDeg;
+    const isJog = Math.abs(jogDeg) > JOG.minDeg && Math.abs(wideDeg) < SHAPE_TURN_DEG;
+    const turnDeg = Math.abs(jogDeg) > Math.max(JOG.minDeg, Math.abs(wideDeg)) ? jogDeg : wideDeg;
     if (Math.abs(turnDeg) < minDeg) continue;
     if (latest && hereM - atM[latest.vertex] < APART_M && isSameWay(latest.turnDeg, turnDeg)) {
-      if (Math.abs(turnDeg) <= Math.abs(latest.turnDeg)) continue;
+      if (sharpnessOf(trace, vertex, turnDeg) <= sharpnessOf(trace, latest.vertex, latest.turnDeg)) continue;
       corners.pop();
     }
     const index = trace.index[vertex];
-    latest = { trace, vertex, index, atM: line.alongM[index], turnDeg };
+    latest = { trace, vertex, index, atM: line.alongM[index], turnDeg, isJog };
     corners.push(latest);
   }
 }

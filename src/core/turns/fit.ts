@@ -18,8 +18,10 @@ export interface Fit {
   mappedTurnDeg?: number;
 }
 
-/** Tiles hold about this much of their neighbours' ways. */
+/** On each side of the corner. A tile holds about this much of its neighbours' ways. */
 const SAMPLES_M = [5, 9, 13, 17, 21, 25];
+const HEADING_M = 9;
+const LOST_M = 5;
 const EXACT_M = 0.7;
 const MAX_SHIFT_M = 12;
 const SEARCH_M = [MAX_SHIFT_M, 9, 7, 6, 5];
@@ -47,7 +49,7 @@ function bestShift(headings: Heading[], feet: (Foot | undefined)[]): Spot {
 }
 
 const strayOf = (feet: (Foot | undefined)[]): number =>
-  feet.reduce((sum, foot) => sum + Math.min(5, foot?.offM ?? 5), 0) / feet.length;
+  feet.reduce((sum, foot) => sum + Math.min(LOST_M, foot?.offM ?? LOST_M), 0) / feet.length;
 
 /** The mean direction of the ways under the samples next to the corner. */
 function courseOf(headings: Heading[], feet: (Foot | undefined)[]): number {
@@ -68,8 +70,10 @@ export function fitAround(line: Line, cornerM: number, roads: RoadTile): Fit {
     const { x, y } = roads.spotOf(pointAt(line, atM));
     return { x: x + shift.x, y: y + shift.y };
   };
-  const edges = edgesAround(roads.ways, spotAt(cornerM), 25 + MAX_SHIFT_M);
-  const headings = [-1, 1].flatMap((way) => SAMPLES_M.map((m) => headingAt(spotAt, cornerM + way * m, 9)));
+  const edges = edgesAround(roads.ways, spotAt(cornerM), Math.max(...SAMPLES_M) + MAX_SHIFT_M);
+  const headings = [-1, 1].flatMap((way) =>
+    SAMPLES_M.map((m) => headingAt(spotAt, cornerM + way * m, HEADING_M)),
+  );
   const feetWithin = (withinM: number): (Foot | undefined)[] =>
     headings.map((heading) => nearestAlong(edges, heading, withinM));
 

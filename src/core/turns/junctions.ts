@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEG } from '@core/geometry';
+
 import type { Corner } from './corners';
 import { apartM, type Foot, footOn, headingOf } from './edges';
 import type { Fit } from './fit';
@@ -10,9 +12,16 @@ interface Branch {
   turnDeg: number;
 }
 
-const NEAR_M = { exact: 8, drifting: 9 };
-const BRANCH_M = 14;
-const STRAIGHTER_DEG = 20;
+/** A corner's peak can lie some metres from the junction that causes it. */
+const NEAR_M = 9;
+
+/** A way is a branch if, this far on, it is clear of the line. */
+const BRANCH = { lengthM: 14, clearM: 2.5 };
+
+const RIDDEN_OFFSETS_M = Array.from({ length: 27 }, (_, step) => 2 * (step - 13));
+
+const FULL_TURN_DEG = 55;
+const STRAIGHTER = { byDeg: 20, ranksBelow: 3 };
 
 /** The place so far along a way from a foot on it, or the way's end. */
 function walk({ edge, x, y }: Foot, direction: number, distanceM: number): Spot {
@@ -31,27 +40,27 @@ function walk({ edge, x, y }: Foot, direction: number, distanceM: number): Spot 
   return here;
 }
 
-function branchesAt({ atM }: Corner, { edges, spotAt, strayM, before, after }: Fit): Branch[] {
+function branchesAt({ atM }: Corner, { edges, spotAt, strayM }: Fit): Branch[] {
   const centre = spotAt(atM);
   const nearest = new Map<Way, Foot>();
   for (const edge of edges) {
     const foot = footOn(edge, centre);
-    const limitM = nearest.get(edge.way)?.offM ?? (strayM ? NEAR_M.drifting : NEAR_M.exact);
-    if (foot.offM < limitM) nearest.set(edge.way, foot);
+    if (foot.offM < (nearest.get(edge.way)?.offM ?? NEAR_M)) nearest.set(edge.way, foot);
   }
-  const ridden = Array.from({ length: 27 }, (_, step) => spotAt(atM + 2 * (step - 13)));
-  const arrival = headingOf(centre, spotAt(atM - BRANCH_M), centre);
+  const ridden = RIDDEN_OFFSETS_M.map((offsetM) => spotAt(atM + offsetM));
+  const isNearLine = (spot: Spot): boolean =>
+    ridden.some((place) => apartM(place, spot) < BRANCH.clearM + 2 * strayM);
+  const arrival = headingOf(centre, spotAt(atM - BRANCH.lengthM), centre);
   const branches: Branch[] = [];
   for (const [way, foot] of nearest) {
+    // On an exact line, a way that passes by without touching it is no branch.
+    const passesBy = strayM === 0 && !isNearLine(foot);
     for (const direction of [-1, 1]) {
-      const end = walk(foot, direction, BRANCH_M);
-      const awayM = Math.min(...ridden.map((spot) => apartM(spot, end)));
-      const isOnLine = Math.min(...ridden.map((spot) => apartM(spot, foot))) < 2 + 2 * strayM;
-      if (awayM < 2.5 + 2 * strayM) continue;
-      if (!isOnLine && apartM(foot, walk(foot, -direction, 1)) > 0.5 && !strayM) continue;
+      const end = walk(foot, direction, BRANCH.lengthM);
+      if (isNearLine(end) || (passesBy && apartM(foot, walk(foot, -direction, 1)) > 0.5)) continue;
       const { dx, dy } = headingOf(foot, foot, end);
       const cosine = Math.max(-1, Math.min(1, dx * arrival.dx + dy * arrival.dy));
-      branches.push({ rank: way.rank, turnDeg: (Math.acos(cosine) * 180) / Math.PI });
+      branches.push({ rank: way.rank, turnDeg: Math.acos(cosine) / RADIANS_PER_DEG });
     }
   }
   return branches;
@@ -69,9 +78,9 @@ function rankOf(feet: (Foot | undefined)[]): number {
 export function isChoice(corner: Corner, fit: Fit): boolean {
   const rank = Math.min(rankOf(fit.before), rankOf(fit.after));
   const turnDeg = Math.abs(corner.turnDeg);
-  return branchesAt(corner, fit).some(
-    (branch) =>
-      branch.rank >= rank - (turnDeg > 55 ? 1 : 0) ||
-      (branch.turnDeg < turnDeg - STRAIGHTER_DEG && branch.rank >= rank - 3),
-  );
+  return branchesAt(corner, fit).some((branch) => {
+    const isStraighter = branch.turnDeg < turnDeg - STRAIGHTER.byDeg;
+    const ranksBelow = isStraighter ? STRAIGHTER.ranksBelow : Number(turnDeg > FULL_TURN_DEG);
+    return branch.rank >= rank - ranksBelow;
+  });
 }

@@ -2,7 +2,7 @@ import type { Line } from '@core/geometry';
 import type { Job } from '@core/job';
 import type { Instruction } from '@core/model';
 
-import { type Corner, cornersOf, isSameWay } from './corners';
+import { type Corner, cornersOf, isSameWay, SHAPE_TURN_DEG } from './corners';
 import { offsetFrom, turnOver } from './trace';
 
 /** A corner worth a cue. Only tiles can tell that it is a junction, and name it. */
@@ -10,9 +10,6 @@ export interface CuedCorner extends Corner {
   isJunction?: boolean;
   street?: string;
 }
-
-/** Without a map, a gentler corner is more often a bend than a turn. */
-export const SHAPE_TURN_DEG = 45;
 
 const ANGLES = { slightUnderDeg: 45, sharpOverDeg: 120, hairpinOverDeg: 145 };
 
@@ -23,7 +20,7 @@ const CURVE_M = { onBend: 35, betweenJunctions: 18 };
 const CURVE_REACH_M = 18;
 
 /** The line has turned round where it is back within `withinM` of itself after `afterM`. */
-const RETURN = { afterM: 30, withinM: 7 };
+const RETURN = { afterM: 30, withinM: 9 };
 
 function continuesCurve(before: CuedCorner, corner: CuedCorner): boolean {
   const apartM = corner.trace.atM[corner.vertex] - corner.trace.atM[before.vertex];

@@ -2,12 +2,12 @@ import { type Line, measure, pointAt, type Tile, tileAt, tileKeyOf } from '@core
 import type { Job } from '@core/job';
 import type { Instruction, Route } from '@core/model';
 
-import { type Corner, cornersOf } from './corners';
+import { type Corner, cornersOf, SHAPE_TURN_DEG, TURN_ROUND_DEG } from './corners';
 import { fitAround } from './fit';
 import { isChoice } from './junctions';
 import { inRidingOrder, isTurn } from './landmarks';
 import { readRoadTile, ROAD_ZOOM, type RoadTile } from './roadTile';
-import { type CuedCorner, cuesFor, SHAPE_TURN_DEG } from './shapeCues';
+import { type CuedCorner, cuesFor } from './shapeCues';
 import { leavesAtM, streetAlong } from './streetNames';
 
 /** Refines a route's cues from tiles that arrive in any order, or never. */
@@ -29,6 +29,9 @@ interface Inquiry<Answer> {
 
 /** At a junction, even a corner this gentle can be a turn. */
 const JUNCTION_TURN_DEG = 26;
+
+/** A gentle corner where the mapped ways run on straight is the receiver's doing. */
+const DRIFT = { underDeg: 60, mappedUnderDeg: 30 };
 
 /** The next turn ends a street, unless it is a twin of this one. */
 const MIN_STREET_M = 1;
@@ -58,11 +61,12 @@ function junctionInquiry(line: Line, turns: Instruction[], corners: Corner[]): I
       const corner = corners[place];
       const turnDeg = Math.abs(corner.turnDeg);
       const fit = fitAround(line, corner.atM, roads);
+      if (!fit.isOnWays) return turnDeg >= SHAPE_TURN_DEG && !corner.isJog ? corner : null;
+      const isDrift = turnDeg < DRIFT.underDeg && Math.abs(fit.mappedTurnDeg ?? 90) < DRIFT.mappedUnderDeg;
+      if (isDrift) return null;
       const isJunction = isChoice(corner, fit);
-      if (!fit.isOnWays) return turnDeg >= SHAPE_TURN_DEG ? corner : null;
-      if (Math.abs(fit.mappedTurnDeg ?? turnDeg) < 30 && turnDeg < 60) return null;
-      if (!isJunction && turnDeg < 160) return null;
-      const nextM = Math.max(corner.atM + 12, corners[place + 1]?.atM ?? line.lengthM);
+      if (!isJunction && turnDeg < TURN_ROUND_DEG) return null;
+      const nextM = corners[place + 1]?.atM ?? line.lengthM;
       return { ...corner, isJunction, street: streetAlong(roads, fit, corner.atM, nextM) };
     },
     *turnsFrom(answers, isSurveyed) {
