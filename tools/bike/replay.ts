@@ -38,7 +38,13 @@ function readFixes(path: string): Fix[] {
   const bytes = readFileSync(path);
   const text = new TextDecoder().decode(bytes);
   if (!/^\s*[[{]/.test(text)) return finish(readGpxFixes(bytes));
-  const { data, error } = fixesSchema.safeParse(JSON.parse(text));
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch (cause) {
+    throw new Error(`${path} is not valid JSON: ${(cause as Error).message}`, { cause });
+  }
+  const { data, error } = fixesSchema.safeParse(json);
   if (data) return data;
   const [{ message, path: where }] = error.issues;
   throw new Error(`${path} is not an array of {t, lat, lon}. At ${where.join('.') || 'the top'}: ${message}`);
