@@ -45,7 +45,7 @@ export function NextClimb({ route, progressM }: NextClimbProps): ReactElement | 
       aria-label={`${categoryText(climb)}, ${headline}, ${detail}`}
       style={styles.card}
     >
-      <CategoryBadge climb={climb} />
+      <CategoryBadge climb={climb} isSmall={isClimbing} />
       {isClimbing ? (
         <ClimbProgress route={route} heights={heights} climb={climb} progressM={progressM} />
       ) : null}

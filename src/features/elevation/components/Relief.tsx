@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@shared/design';
@@ -14,12 +15,14 @@ export const Relief = memo(function Relief({ outline }: ReliefProps): ReactEleme
   const palette = usePalette();
   const { width, height, ground, slopes, ridge } = outline;
   return (
-    <Svg width={width} height={height}>
-      <Path d={ground} fill={palette.primaryTint} />
-      {slopes.map(([color, path]) => (
-        <Path key={color} d={path} fill={palette[color]} />
-      ))}
-      <Path d={ridge} fill="none" stroke={palette.textMuted} strokeWidth={1.5} strokeLinejoin="round" />
-    </Svg>
+    <View>
+      <Svg width={width} height={height}>
+        <Path d={ground} fill={palette.primaryTint} />
+        {slopes.map(([color, path]) => (
+          <Path key={color} d={path} fill={palette[color]} />
+        ))}
+        <Path d={ridge} fill="none" stroke={palette.textMuted} strokeWidth={1.5} strokeLinejoin="round" />
+      </Svg>
+    </View>
   );
 });

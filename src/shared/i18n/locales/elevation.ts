@@ -31,7 +31,7 @@ export const de: typeof en = {
   climbAtStart: '{{ascent}} bergauf, ab dem Start',
   moreClimbs: 'Weitere Anstiege ({{number}})',
   climbIn: 'Anstieg in {{distance}}',
-  climbFigures: '{{length}} · {{grade}} · {{ascent}} hoch',
+  climbFigures: '{{length}} · {{grade}} · ↑\u00a0{{ascent}}',
   gradeAhead: '{{grade}} voraus',
-  ascentLeft: 'noch {{ascent}} hoch',
+  ascentLeft: 'noch ↑\u00a0{{ascent}}',
 };
