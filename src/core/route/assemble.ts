@@ -4,7 +4,7 @@ import type { Job } from '@core/job';
 import type { Route, RouteStamp, Stage } from '@core/model';
 import { inRidingOrder, stopsAlong, turnsFromShape } from '@core/turns';
 
-export type StageDraft = Pick<Stage, 'name' | 'startIdx' | 'endIdx'>;
+type StageDraft = Pick<Stage, 'name' | 'startIdx' | 'endIdx'>;
 
 export type RouteDraft = RouteStamp &
   Pick<Route, 'name' | 'source' | 'profile' | 'points'> &

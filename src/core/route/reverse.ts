@@ -5,7 +5,7 @@ import { assembleRoute } from './assemble';
 
 const OPPOSITE_KINDS = { start: 'destination', stop: 'stop', destination: 'start' } as const;
 
-export const reverseVias = (vias: RoutePoint[]): RoutePoint[] =>
+const reverseVias = (vias: RoutePoint[]): RoutePoint[] =>
   vias.map((via) => ({ ...via, kind: OPPOSITE_KINDS[via.kind] })).reverse();
 
 /** The same line from its other end. Junctions look different from there, so its cues are made anew. */

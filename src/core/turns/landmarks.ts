@@ -4,7 +4,7 @@ import type { Instruction, RoutePoint } from '@core/model';
 /** Tells turns from the instructions that mark a place: stops and the arrival. */
 export const isTurn = ({ type }: Instruction): boolean => type !== 'stop' && type !== 'arrive';
 
-export const arrivalOf = ({ points, lengthM }: Line): Instruction => ({
+const arrivalOf = ({ points, lengthM }: Line): Instruction => ({
   index: points.length - 1,
   type: 'arrive',
   side: null,

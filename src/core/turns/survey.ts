@@ -33,9 +33,6 @@ const JUNCTION_TURN_DEG = 26;
 /** A gentle corner where the mapped ways run on straight is the receiver's doing. */
 const DRIFT = { underDeg: 60, mappedUnderDeg: 30 };
 
-/** A corner is placed less exactly than a router's turn, so a shorter stretch may be the wrong way's. */
-const MIN_NAMED_M = 14;
-
 /** The next turn ends a street, unless it is a twin of this one. */
 const MIN_STREET_M = 1;
 
@@ -69,7 +66,7 @@ function junctionInquiry(line: Line, turns: Instruction[], corners: Corner[]): I
       if (isDrift) return null;
       const isJunction = isChoice(corner, fit);
       if (!isJunction && turnDeg < TURN_ROUND_DEG) return null;
-      const nextM = Math.max(corner.atM + MIN_NAMED_M, corners[place + 1]?.atM ?? line.lengthM);
+      const nextM = corners[place + 1]?.atM ?? line.lengthM;
       return { ...corner, isJunction, street: streetAlong(roads, fit, corner.atM, nextM) };
     },
     *turnsFrom(answers, isSurveyed) {
