@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Screen } from '@shared/components';
+import { SummaryPage } from '../components/SummaryPage';
+import { useRide } from '../store/rideStore';
 
-export function RideSummaryScreen(): ReactElement {
-  return <Screen title="RideSummary">{null}</Screen>;
+export function RideSummaryScreen(): ReactElement | null {
+  // Held here, so that the page still shows the ride while it slides away after Save.
+  const [ride] = useState(useRide.getState().ended);
+  return ride && <SummaryPage ride={ride} />;
 }

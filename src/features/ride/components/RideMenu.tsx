@@ -1,0 +1,98 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { changePreferences, usePreferences } from '@features/preferences';
+import { Button, Notice, Sheet, Wrap } from '@shared/components';
+import { t } from '@shared/i18n';
+import { port } from '@shared/ports';
+
+import { MenuTile } from './MenuTile';
+import { useIsForegroundOnly } from '../hooks/useRideNotice';
+import type { RideRunner, RideView } from '../services/rideRunner.types';
+import { isPausedByHand } from '../services/sign.utils';
+import type { Panel } from '../types';
+
+const HEIGHT_DP = 420;
+const ROW_DP = 80;
+
+interface RideMenuProps {
+  view: RideView;
+  runner: RideRunner;
+  onChoose: (panel: Panel | null) => void;
+}
+
+export function RideMenu({ view, runner, onChoose }: RideMenuProps): ReactElement {
+  const navigation = useNavigation();
+  const hasVoice = usePreferences((settings) => settings.voice);
+  const isForegroundOnly = useIsForegroundOnly();
+  const isPaused = isPausedByHand(view);
+  const hasStop = view.pointsAhead.some(({ kind }) => kind === 'stop');
+  const wantedDp =
+    HEIGHT_DP + useSafeAreaInsets().bottom + ROW_DP * (Number(hasStop) + Number(isForegroundOnly));
+  const heightPct = Math.min(92, Math.ceil((100 * wantedDp) / useWindowDimensions().height));
+
+  const closeAfter = (action: () => unknown) => (): void => {
+    onChoose(null);
+    action();
+  };
+  const toggleVoice = (): void => {
+    if (hasVoice) port('voice').silence();
+    // It holds for this ride even if it cannot be stored.
+    changePreferences({ voice: !hasVoice }).catch(() => {});
+  };
+  const openSettings = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Settings' }));
+
+  return (
+    <Sheet title={t('ride.menu')} heightPct={heightPct} onClose={() => onChoose(null)}>
+      <Wrap>
+        <Button
+          label={t(isPaused ? 'ride.resume' : 'ride.pause')}
+          icon={isPaused ? 'play' : 'pause'}
+          variant="riding"
+          isLarge
+          onPress={closeAfter(() => (isPaused ? runner.resume() : runner.pause()))}
+          style={styles.main}
+        />
+        <Button
+          label={t('ride.stop')}
+          icon="stop"
+          variant="danger"
+          isLarge
+          onPress={() => onChoose('stop')}
+          style={styles.main}
+        />
+      </Wrap>
+      <Wrap style={styles.tiles}>
+        <MenuTile
+          icon="weather-partly-cloudy"
+          label={t('ride.weather')}
+          onPress={() => onChoose('weather')}
+        />
+        <MenuTile icon="map-marker-radius" label={t('ride.places')} onPress={() => onChoose('places')} />
+        <MenuTile icon="map-marker-path" label={t('ride.changeStops')} onPress={() => onChoose('stops')} />
+        <MenuTile icon="home-import-outline" label={t('ride.backToStart')} onPress={() => onChoose('home')} />
+        <MenuTile
+          icon={hasVoice ? 'volume-high' : 'volume-off'}
+          label={t(hasVoice ? 'ride.mute' : 'ride.unmute')}
+          onPress={toggleVoice}
+        />
+        <MenuTile icon="cog-outline" label={t('ride.settings')} onPress={closeAfter(openSettings)} />
+        {hasStop ? (
+          <MenuTile
+            icon="debug-step-over"
+            label={t('ride.skipStop')}
+            onPress={closeAfter(() => runner.skipStop())}
+          />
+        ) : null}
+      </Wrap>
+      {isForegroundOnly ? <Notice text={t('ride.foregroundOnly')} /> : null}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flexGrow: 1, minWidth: '48%' },
+  tiles: { alignItems: 'stretch' },
+});

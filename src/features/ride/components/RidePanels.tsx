@@ -1,0 +1,98 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+
+import { PlacesSheet } from '@features/pois';
+import { WeatherAheadSheet } from '@features/weather';
+import { Dialog } from '@shared/components';
+import { t } from '@shared/i18n';
+import { useIsOnline } from '@shared/network';
+
+import { RideMenu } from './RideMenu';
+import { StopsPanel } from './StopsPanel';
+import { currentSession } from '../services/currentRide.service';
+import { stopRide } from '../services/rideCommands.service';
+import type { RideView } from '../services/rideRunner.types';
+import { useRide } from '../store/rideStore';
+import type { Panel } from '../types';
+
+const getProgressM = (): number => useRide.getState().view?.progressM ?? 0;
+
+interface RidePanelsProps {
+  panel: Panel | null;
+  view: RideView;
+  onChange: (panel: Panel | null) => void;
+}
+
+/** The menu and all that it opens. Android's back button opens and closes them, and never leaves the ride. */
+export function RidePanels({ panel, view, onChange }: RidePanelsProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  const close = useCallback(() => onChange(null), [onChange]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        onChange(panel ? null : 'menu');
+        return true;
+      });
+      return () => back.remove();
+    }, [panel, onChange]),
+  );
+
+  const runner = currentSession()?.runner;
+  if (!runner || !panel) return null;
+  // A command takes effect at once; its outcome shows on the riding screen.
+  const closeFor = (_command: Promise<void>): void => close();
+
+  switch (panel) {
+    case 'menu':
+      return <RideMenu view={view} runner={runner} onChoose={onChange} />;
+    case 'weather':
+      return (
+        <WeatherAheadSheet route={view.route} progressM={view.progressM} leftS={view.leftS} onClose={close} />
+      );
+    case 'places':
+      return (
+        <PlacesSheet
+          route={view.route}
+          getProgressM={getProgressM}
+          isRiding
+          onAddVia={(place) => closeFor(runner.addVia(place))}
+          onClose={close}
+        />
+      );
+    case 'stops':
+      return (
+        <View style={StyleSheet.absoluteFill}>
+          <StopsPanel
+            pointsAhead={view.pointsAhead}
+            near={view.rider ?? undefined}
+            onApply={(points) => closeFor(runner.changeStops(points))}
+            onClose={close}
+          />
+        </View>
+      );
+    case 'home':
+      return (
+        <Dialog
+          title={t('ride.backToStartQuestion')}
+          message={t(isOnline ? 'ride.backToStartOnline' : 'ride.backToStartOffline')}
+          actions={[
+            { label: t('ride.routeBack'), variant: 'riding', onPress: () => closeFor(runner.backToStart()) },
+          ]}
+          onDismiss={close}
+        />
+      );
+    case 'stop':
+      return (
+        <Dialog
+          title={t('ride.stopQuestion')}
+          message={t('ride.stopHint')}
+          dismissLabel={t('ride.keepRiding')}
+          actions={[{ label: t('ride.end'), variant: 'danger', onPress: () => closeFor(stopRide()) }]}
+          onDismiss={close}
+        />
+      );
+  }
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Ride } from '@core/model';
+import { RideFacts, TrackMap } from '@features/history';
+import { MedalList } from '@features/pois';
+import { Button, Card, Dialog, Notice, Screen, SwitchRow, Wrap } from '@shared/components';
+import { radius, space } from '@shared/design';
+import { t } from '@shared/i18n';
+
+import { useRideSaving } from '../hooks/useRideSaving';
+
+interface SummaryPageProps {
+  ride: Ride;
+}
+
+export function SummaryPage({ ride }: SummaryPageProps): ReactElement {
+  const { goBack } = useNavigation();
+  const { health, isBusy, failure, save, discard } = useRideSaving(ride);
+  const [isAsking, setAsking] = useState(false);
+  const confirmDiscard = (): void => {
+    setAsking(false);
+    discard();
+  };
+  const footer = (
+    <Wrap>
+      <Button
+        label={t('ride.discard')}
+        variant="neutral"
+        isLarge
+        isDisabled={isBusy}
+        onPress={() => setAsking(true)}
+        style={styles.discard}
+      />
+      <Button
+        label={t(failure ? 'common.retry' : 'common.save')}
+        isLarge
+        isBusy={isBusy}
+        onPress={save}
+        style={styles.save}
+      />
+    </Wrap>
+  );
+  return (
+    <Screen title={t('ride.summary')} onBack={goBack} footer={footer}>
+      {failure ? <Notice tone="error" text={failure} /> : null}
+      <RideFacts ride={ride} />
+      {health ? (
+        <Card style={styles.health}>
+          <SwitchRow
+            icon="heart-pulse"
+            title={t('ride.saveToHealth')}
+            isOn={health.isOn}
+            onChange={health.change}
+            isDisabled={isBusy}
+          />
+        </Card>
+      ) : null}
+      {health?.isRefused ? <Notice tone="caution" text={t('ride.healthRefused')} /> : null}
+      <MedalList places={ride.medalPlaces} />
+      {ride.track.length > 1 ? (
+        <View style={styles.map}>
+          <TrackMap ride={ride} />
+        </View>
+      ) : null}
+      {isAsking ? (
+        <Dialog
+          title={t('ride.discardQuestion')}
+          message={t('ride.discardHint')}
+          actions={[{ label: t('ride.discardRide'), variant: 'danger', onPress: confirmDiscard }]}
+          onDismiss={() => setAsking(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 200, borderRadius: radius.lg, overflow: 'hidden' },
+  health: { paddingVertical: space.xs },
+  discard: { flexGrow: 1 },
+  save: { flexGrow: 3 },
+});

@@ -1,0 +1,66 @@
+import { lineOf } from '@core/geometry';
+import type { Instruction, Units } from '@core/model';
+import { clockText, distanceQuantity, type Quantity, quantityText, t } from '@shared/i18n';
+import type { RideGlance } from '@shared/ports';
+
+import type { RideView } from './rideRunner.types';
+import { directionText, instructionText } from './spokenText';
+
+const AT_GAP_WITHIN_M = 20;
+
+/** The one thing that the rider must know now. The screen and the lock screen both show it. */
+export type Sign =
+  | { kind: 'turn'; instruction: Instruction; distance: Quantity }
+  | { kind: 'offRoute'; title: string; distance: Quantity; direction: string; turnDeg: number }
+  | { kind: 'searching' | 'paused' | 'arrived' | 'wrongWay' };
+
+export const isPausedByHand = ({ state, isAutoPaused }: RideView): boolean =>
+  state === 'paused' && !isAutoPaused;
+
+/** Progress rests at the edge of a gap while the rider crosses it. */
+const isAtGap = ({ route, progressM }: RideView): boolean =>
+  route.gaps.some((gap) => Math.abs(lineOf(route).alongM[gap] - progressM) < AT_GAP_WITHIN_M);
+
+export function signOf(view: RideView, units: Units): Sign {
+  const { rider, wayBack, next } = view;
+  if (isPausedByHand(view)) return { kind: 'paused' };
+  if (!rider) return { kind: 'searching' };
+  if (wayBack) {
+    return {
+      kind: 'offRoute',
+      title: t(isAtGap(view) ? 'ride.inGap' : 'ride.offRoute'),
+      distance: distanceQuantity(wayBack.distanceM, units),
+      direction: t('ride.routeLies', { direction: directionText(wayBack.bearingDeg, rider.courseDeg) }),
+      turnDeg: wayBack.bearingDeg - (rider.courseDeg ?? 0),
+    };
+  }
+  if (view.hasArrived || !next) return { kind: 'arrived' };
+  if (view.isWrongWay) return { kind: 'wrongWay' };
+  return { kind: 'turn', instruction: next.instruction, distance: distanceQuantity(next.inM, units) };
+}
+
+export const arrivalMsOf = ({ leftS }: RideView): number => Date.now() + leftS * 1000;
+
+/** A sign in words alone. */
+export function wordsOf(sign: Sign): Pick<RideGlance, 'headline' | 'detail'> {
+  if (sign.kind === 'turn') {
+    return { headline: quantityText(sign.distance), detail: instructionText(sign.instruction) };
+  }
+  if (sign.kind === 'offRoute') {
+    return { headline: sign.title, detail: `${sign.direction}, ${quantityText(sign.distance)}` };
+  }
+  return { headline: t(`ride.sign.${sign.kind}.title`), detail: t(`ride.sign.${sign.kind}.hint`) };
+}
+
+export function glanceOf(view: RideView, units: Units, isSimulated: boolean): RideGlance {
+  const sign = signOf(view, units);
+  const { headline, detail } = wordsOf(sign);
+  const isRerouting = sign.kind === 'offRoute' && view.state === 'rerouting';
+  return {
+    turn: sign.kind === 'turn' ? { type: sign.instruction.type, side: sign.instruction.side } : null,
+    headline: isRerouting ? t('ride.rerouting') : headline,
+    detail: isSimulated ? `${t('ride.simulated')} · ${detail}` : detail,
+    distanceLeft: quantityText(distanceQuantity(view.leftM, units)),
+    arrival: clockText(arrivalMsOf(view)),
+  };
+}
