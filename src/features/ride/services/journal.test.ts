@@ -37,7 +37,7 @@ function rideOf(id = 'ride', track = { points: [], gaps: [] }, write = createJou
     track,
     async ride(seconds, { line = route, isAfterGap = false } = {}) {
       if (isAfterGap && track.points.length > 0) track.gaps.push(track.points.length);
-      for (const _ of upTo(seconds)) {
+      for (let second = 0; second < seconds; second++) {
         const t = (track.points.at(-1)?.t ?? -1) + 1;
         track.points.push({ ...at(5 * t, 0), t });
       }
@@ -79,7 +79,7 @@ test('18b: hour ten writes no more than the first minutes, and no page twice', a
   const { ride } = rideOf();
   const longestIn = async (seconds) => {
     const from = writes.mock.calls.length;
-    for (const _ of upTo(seconds / 5)) await ride(5);
+    for (let second = 0; second < seconds; second += 5) await ride(5);
     return Math.max(...writes.mock.calls.slice(from).map(([, text]) => text.length));
   };
   const early = await longestIn(300);
