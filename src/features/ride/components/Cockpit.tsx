@@ -92,5 +92,5 @@ const useStyles = themedStyles((palette) => ({
   between: { flex: 1, pointerEvents: 'box-none' },
   facts: { gap: space.sm, pointerEvents: 'box-none' },
   buttons: { position: 'absolute', right: 0, bottom: 0, gap: space.sm },
-  round: { borderRadius: radius.pill },
+  round: { borderRadius: radius.pill, borderWidth: 1, borderColor: palette.outline },
 }));

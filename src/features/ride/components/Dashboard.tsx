@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { NextClimb } from '@features/elevation';
 import { Button, Card } from '@shared/components';
-import { radius, space } from '@shared/design';
+import { radius, space, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { BikeComputer } from './BikeComputer';
@@ -33,6 +32,7 @@ function MainControl({ view }: DashboardProps): ReactElement | null {
 /** The card at the bottom of the riding screen. */
 export function Dashboard({ view }: DashboardProps): ReactElement {
   const { route, rider, progressM, speedMps, leftM, isWeakSignal, wayBack, hasArrived } = view;
+  const styles = useStyles();
   const isOnLine = rider && !wayBack && !hasArrived && !isPausedByHand(view);
   return (
     <Card isFloating style={styles.card}>
@@ -47,4 +47,13 @@ export function Dashboard({ view }: DashboardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.sm, padding: space.sm, borderRadius: radius.xl } });
+const useStyles = themedStyles((palette) => ({
+  // The border sets it off from the dark map.
+  card: {
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+}));

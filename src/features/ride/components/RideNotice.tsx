@@ -29,6 +29,8 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
     ...shadow.floating,
   },

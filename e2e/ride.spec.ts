@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+
+import AxeBuilder from '@axe-core/playwright';
+
+import { bearingAt, lineOf, pointAt } from '@core/geometry';
+import { readGpx } from '@core/gpx';
+import { finish } from '@core/job';
+import { sharedPath } from '@tools/sharedPath';
+
+import { expect, test } from './support/app';
+
+const STEP_M = 40;
+const SPEED_MPS = 8;
+
+async function choose(app, item) {
+  await app.tap('Ride menu');
+  await app.tap(item);
+}
+
+test('a real GPX is ridden by geolocation, and a reload loses neither ride nor track', async ({
+  app,
+  page,
+}) => {
+  const file = sharedPath('gpx/ride-lezyne-town.gpx');
+  const line = lineOf(finish(readGpx(readFileSync(file))));
+  let nowMs = Date.now();
+  const figures = page.getByRole('group', { name: /km left$/ });
+  async function ride(fromM, toM) {
+    for (let atM = fromM; atM <= toM; atM += STEP_M) {
+      await page.clock.setSystemTime((nowMs += (1000 * STEP_M) / SPEED_MPS));
+      await app.moveTo({ ...pointAt(line, atM), speedMps: SPEED_MPS, courseDeg: bearingAt(line, atM) });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    await expect(figures).toHaveAccessibleName(`${((line.lengthM - toM) / 1000).toFixed(1)}\u00a0km left`);
+  }
+
+  await app.open({ at: line.points[0] });
+  await app.importGpx(file);
+  await app.tap('Start');
+  await expect(app.text(/only in the foreground/)).toBeVisible();
+  await ride(0, 400);
+
+  const map = page.getByTestId('map').filter({ visible: true });
+  await expect.poll(() => map.evaluate((canvas) => Boolean(canvas.map.getSource('route')))).toBe(true);
+  await map.evaluate((canvas) => {
+    canvas.sendings = 0;
+    canvas.map.getSource('route').setData = () => (canvas.sendings += 1);
+  });
+  await ride(440, 1000);
+  expect(await map.evaluate((canvas) => canvas.sendings)).toBe(0);
+  expect(app.spoken.join()).toMatch(/In \d+ metres/);
+  expect(app.spoken.join()).not.toMatch(/Off route/);
+
+  await page.reload();
+  await app.tap('Resume ride');
+  await ride(1000, 1200);
+  await choose(app, 'Stop');
+  await app.tap('End ride');
+  await page.reload();
+  await expect(page.getByRole('group', { name: /^Distance: 1\.[12]/ })).toBeVisible();
+  await app.tap('Save');
+  await expect(app.text('Ride saved')).toBeVisible();
+});
+
+test('a simulated ride leaves its route, pauses, recentres and is marked in History', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open();
+  await app.tap('Demo Route');
+  await expect(app.text('Simulated ride')).toBeVisible();
+  await app.setOffline(true);
+  await page.getByRole('radio', { name: '5×' }).click();
+  await app.tap('Leave route');
+  await expect(page.getByTestId('cue')).toContainText('Off route');
+
+  await choose(app, 'Pause');
+  await expect(page.getByTestId('cue')).toContainText('Paused');
+  await page.mouse.move(160, 280);
+  await page.mouse.down();
+  await page.mouse.move(60, 320, { steps: 3 });
+  await page.mouse.up();
+  await app.tap('Recentre');
+  await expect(app.button('Recentre')).toBeHidden();
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+
+  await app.tap('Resume');
+  await choose(app, 'Stop');
+  await app.tap('End ride');
+  await app.tap('Save');
+  await expect(page.getByRole('button', { name: /Simulated/ })).toBeVisible();
+});
