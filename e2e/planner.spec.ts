@@ -1,0 +1,125 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { SERVICES } from '@tools/standIn/server';
+
+import { expect, test } from './support/app';
+
+const type = (page, text) => page.getByRole('textbox', { name: 'Address or coordinates' }).fill(text);
+const lastAsked = (app) => app.standIn.requestsTo('brouter').at(-1).url.searchParams;
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
+
+test('points come by address, coordinates and pin, and failures keep them', async ({ app, page }) => {
+  app.expectsNetworkFailures = true;
+  await app.open();
+  await app.tap('Plan');
+  await expect(app.button('Calculate')).toBeDisabled();
+  await app.shot('planner-empty');
+
+  await app.tap(/^Destination/);
+  app.standIn.services.photon = () => ({ status: 429, body: '' });
+  await type(page, 'Weiherring 1');
+  await expect(app.text('No results. The service is busy.')).toBeVisible();
+  app.standIn.services.photon = SERVICES.photon;
+  await app.tap('Retry');
+  await expect(app.button(/^Weiherring 10,/)).toBeVisible();
+  await app.shot('planner-search');
+  await expectAccessible(page);
+  await app.tap(/^Weiherring 10,/);
+
+  await app.tap('Add stop');
+  await type(page, '47,166 9,5094');
+  await app.tap(/Coordinates/);
+  await app.tap('Add stop');
+  await app.tap('Choose on map');
+  await expect(async () => {
+    await page
+      .getByRole('dialog')
+      .getByTestId('map')
+      .click({ position: { x: 150, y: 250 } });
+    await expect(app.button('Use this pin')).toBeEnabled({ timeout: 1000 });
+  }).toPass();
+  await expect
+    .poll(() =>
+      page
+        .getByRole('dialog')
+        .getByTestId('map')
+        .evaluate(({ map }) => map.queryRenderedFeatures({ layers: ['road'] }).length),
+    )
+    .toBeGreaterThan(0);
+  await app.shot('planner-pin');
+  await app.tap('Use this pin');
+  await app.tap('Move Stop 2 up');
+  await expect(app.button(/^Stop 2, 47.16600, 9.50940/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Cycle paths' }).click();
+
+  app.standIn.services.brouter = () => ({
+    status: 400,
+    body: 'via1-position not mapped in existing datafile',
+  });
+  await app.tap('Calculate');
+  await expect(app.text(/^Routing unavailable. There is no road or path near stop 1/)).toBeVisible();
+  await app.shot('planner-failed');
+  await expectAccessible(page);
+
+  app.standIn.services.brouter = SERVICES.brouter;
+  await app.tap('Retry');
+  await expect(app.text(/has no “Cycle paths” profile/)).toBeVisible();
+  expect(lastAsked(app).get('lonlats')).toMatch(
+    /^9.5215,47.1392\|[\d.,]+\|9.5094,47.166\|9.542506,47.218484$/,
+  );
+});
+
+test('a pasted link fills the Planner, and any other is explained', async ({ app, page }) => {
+  await app.open({ at: null });
+  const paste = (text) => page.getByRole('textbox', { name: 'Where to?' }).fill(text);
+  await paste('https://maps.app.goo.gl/abc');
+  await expect(app.text(/^This link cannot be read/)).toBeVisible();
+  await app.tap('Close');
+
+  await paste('https://bikerouter.de/#map=12/47/9/osm&lonlats=9.5094,47.166;9.56,47.2408&profile=cxb-gravel');
+  await expect(page.getByRole('radio', { name: 'Gravel' })).toBeChecked();
+  await app.tap('Calculate');
+  await expect(app.text(/14.8\skm/)).toBeVisible();
+});
+
+test.describe('on a small phone with large German text', () => {
+  test.use({ viewport: { width: 320, height: 568 }, locale: 'de-DE', colorScheme: 'dark' });
+
+  test('Calculate stays in view, and is disabled offline', async ({ app, page }) => {
+    await app.open({ textScale: 2 });
+    await app.tap('Planen');
+    await app.tap('Stopp hinzufügen');
+    await page.getByRole('textbox', { name: 'Adresse oder Koordinaten' }).fill('Landstrasse Schaan');
+    await expect(app.button(/^Landstrasse/).first()).toBeVisible();
+    await app.shot('planner-small-search');
+    await app
+      .button(/^Landstrasse/)
+      .first()
+      .click();
+    await app.shot('planner-small-stop');
+    await page.getByRole('switch', { name: 'Rundtour' }).click();
+    await page.getByRole('radio', { name: /^50/ }).click();
+    await expect(app.button('Berechnen')).toBeEnabled();
+    await app.shot('planner-small-loop');
+
+    app.expectsNetworkFailures = true;
+    app.standIn.services.brouter = () => ({
+      status: 400,
+      body: 'from-position not mapped in existing datafile',
+    });
+    await app.tap('Berechnen');
+    await expect(app.button('Erneut versuchen')).toBeInViewport({ ratio: 1 });
+    await app.shot('planner-small-failed');
+    await expectAccessible(page);
+
+    await app.setOffline(true);
+    await expect(app.text(/^Du bist offline/)).toBeInViewport();
+    await expect(app.button('Berechnen')).toBeDisabled();
+    await expect(app.button('Berechnen')).toBeInViewport({ ratio: 1 });
+    await app.shot('planner-small-offline');
+  });
+});
