@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { useHealthAvailable } from '@features/health';
+import { usePreferences } from '@features/preferences';
+import { Card, SwitchRow } from '@shared/components';
+import { t } from '@shared/i18n';
+
+import { applySetting, switchHealth } from '../services/settings.service';
+
+export function RideSettings(): ReactElement {
+  const { medals, health } = usePreferences();
+  const isHealthAvailable = useHealthAvailable();
+  return (
+    <Card title={t('settings.rides')}>
+      <SwitchRow
+        icon="medal-outline"
+        title={t('settings.medals')}
+        description={t('settings.medalsHint')}
+        isOn={medals}
+        onChange={(isOn) => applySetting({ medals: isOn })}
+      />
+      {isHealthAvailable ? (
+        <SwitchRow
+          icon="heart-pulse"
+          title={t('settings.health')}
+          description={t('settings.healthHint')}
+          isOn={health}
+          onChange={(isOn) => void switchHealth(isOn)}
+        />
+      ) : null}
+    </Card>
+  );
+}
