@@ -1,7 +1,13 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 
-import { Screen } from '@shared/components';
+import { selectOfferedRoute, stopSearching, useOffer } from '@features/routing';
 
-export function RouteReadyScreen(): ReactElement {
-  return <Screen title="RouteReady">{null}</Screen>;
+import { RouteDetails } from '../components/RouteDetails';
+
+export function RouteReadyScreen(): ReactElement | null {
+  const navigation = useNavigation();
+  const route = useOffer(selectOfferedRoute);
+  useEffect(() => navigation.addListener('beforeRemove', stopSearching), [navigation]);
+  return route ? <RouteDetails route={route} onBack={navigation.goBack} /> : null;
 }

@@ -1,3 +1,40 @@
-export const en = {};
+export const en = {
+  title: 'Route',
+  start: 'Start',
+  saved: 'Saved',
+  rideTime: 'Ride time',
+  variant: 'Route {{key}}',
+  searching: 'Looking for more routes',
+  coarse: 'This route’s points are too far apart to follow a road. It shows the direction only.',
+  gaps_one: 'The route has a gap, shown dotted. It adds no distance.',
+  gaps_other: 'The route has {{count}} gaps, shown dotted. They add no distance.',
+  stages: 'Choose stages',
+  stagesChosen: '{{chosen}} of {{all}} stages',
+  places: 'Show POIs',
+  turns: 'Turns',
+  preview: 'Preview',
+  reverse: 'Reverse',
+  edit: 'Edit stops',
+  share: 'Share GPX',
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  title: 'Route',
+  start: 'Start',
+  saved: 'Gespeichert',
+  rideTime: 'Fahrzeit',
+  variant: 'Route {{key}}',
+  searching: 'Weitere Routen werden gesucht',
+  coarse:
+    'Die Punkte dieser Route liegen zu weit auseinander, um einer Straße zu folgen. Sie zeigt nur die Richtung.',
+  gaps_one: 'Die Route hat eine Lücke, gepunktet dargestellt. Sie zählt nicht zur Strecke.',
+  gaps_other: 'Die Route hat {{count}} Lücken, gepunktet dargestellt. Sie zählen nicht zur Strecke.',
+  stages: 'Etappen wählen',
+  stagesChosen: '{{chosen}} von {{all}} Etappen',
+  places: 'Orte zeigen',
+  turns: 'Abbiegungen',
+  preview: 'Vorschau',
+  reverse: 'Umkehren',
+  edit: 'Stopps ändern',
+  share: 'GPX teilen',
+};

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Route } from '@core/model';
+import { shareRoute } from '@features/library';
+import { editRoute } from '@features/planner';
+import { Card, ListRow } from '@shared/components';
+import { t } from '@shared/i18n';
+
+import { setOff } from '../services/setOff.service';
+import { reverseOffered } from '../store/routeEditStore';
+
+interface RouteActionsProps {
+  route: Route;
+  onShowPlaces: () => void;
+  onShowTurns: () => void;
+}
+
+export function RouteActions({ route, onShowPlaces, onShowTurns }: RouteActionsProps): ReactElement {
+  const navigation = useNavigation();
+  const handleEdit = (): void => {
+    editRoute(route);
+    navigation.navigate('Planner', undefined, { pop: true });
+  };
+  return (
+    <Card style={{ gap: 0 }}>
+      <ListRow icon="map-marker-radius-outline" title={t('routeReady.places')} onPress={onShowPlaces} />
+      <ListRow icon="directions" title={t('routeReady.turns')} onPress={onShowTurns} />
+      <ListRow
+        icon="play-circle-outline"
+        title={t('routeReady.preview')}
+        onPress={() => void setOff(route, true)}
+      />
+      <ListRow
+        icon="swap-vertical"
+        title={t('routeReady.reverse')}
+        onPress={() => void reverseOffered(route)}
+      />
+      {route.source === 'planned' ? (
+        <ListRow icon="pencil-outline" title={t('routeReady.edit')} onPress={handleEdit} />
+      ) : null}
+      <ListRow
+        icon="share-variant-outline"
+        title={t('routeReady.share')}
+        onPress={() => void shareRoute(route)}
+      />
+    </Card>
+  );
+}

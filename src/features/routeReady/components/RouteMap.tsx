@@ -1,0 +1,67 @@
+import { type ReactElement, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { boundsOf } from '@core/geometry';
+import type { LatLon, Route } from '@core/model';
+import { type MapCamera, MapCanvas } from '@features/map';
+import { usePlacePins } from '@features/pois';
+import { selectVariant, useOffer } from '@features/routing';
+import { type useRouteWeather, windLines } from '@features/weather';
+
+import { useMapFocus } from '../store/mapFocusStore';
+
+const SHARE_OF_WINDOW = 0.34;
+
+interface RouteMapProps {
+  route: Route;
+  forecast: ReturnType<typeof useRouteWeather>;
+}
+
+const cornersOf = (route: Route): LatLon[] => {
+  const [west, south, east, north] = boundsOf(route.points);
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+};
+
+export function RouteMap({ route, forecast }: RouteMapProps): ReactElement {
+  const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const variants = useOffer((offer) => offer.variants);
+  const { marker, centre } = useMapFocus();
+  const places = usePlacePins(route);
+  const lines = useMemo(() => windLines(route, forecast), [route, forecast]);
+  const others = useMemo(
+    () => variants.map((variant) => variant.route).filter(({ id }) => id !== route.id),
+    [variants, route.id],
+  );
+  // As numbers, so that the map stays where the rider put it when only the street names change.
+  const [west, south, east, north] = useMemo(
+    () => boundsOf(variants.flatMap((variant) => cornersOf(variant.route))),
+    [variants],
+  );
+  const camera = useMemo(
+    (): MapCamera =>
+      centre
+        ? { kind: 'centre', center: centre, zoom: 15 }
+        : { kind: 'fit', bounds: [west, south, east, north] },
+    [centre, west, south, east, north],
+  );
+  const handlePressRoute = (id: string): void => {
+    const pressed = variants.find((variant) => variant.route.id === id);
+    if (pressed) selectVariant(pressed.key);
+  };
+  return (
+    <View style={{ height }}>
+      <MapCanvas
+        camera={camera}
+        route={route}
+        otherRoutes={others}
+        onPressRoute={handlePressRoute}
+        lines={lines}
+        places={places}
+        rider={marker}
+      />
+    </View>
+  );
+}

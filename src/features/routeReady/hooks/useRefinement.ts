@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Route } from '@core/model';
+import { useIsOnline } from '@shared/network';
+import { canRefineUnasked } from '@shared/streets';
+
+import { refineQuietly } from '../services/refine.service';
+
+/** Refines the route while the rider looks at it: once for each route and each return of the connection. */
+export function useRefinement(route: Route): void {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const refine = useEffectEvent((signal: AbortSignal) => {
+    if (!route.isRefined && canRefineUnasked(route)) void refineQuietly(route, signal);
+  });
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const leaving = new AbortController();
+    refine(leaving.signal);
+    return () => leaving.abort();
+  }, [route.id, isFocused, isOnline]);
+}
