@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { ScreenLifetime } from '@bootstrap/ScreenLifetime';
 import { RootNavigator } from '@navigation/RootNavigator';
 import { UiProviders } from '@shared/components';
 
 export function App(): ReactElement {
   return (
-    <UiProviders>
-      <RootNavigator />
-    </UiProviders>
+    <ScreenLifetime>
+      <UiProviders>
+        <RootNavigator />
+      </UiProviders>
+    </ScreenLifetime>
   );
 }

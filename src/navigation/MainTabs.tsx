@@ -1,14 +1,17 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HistoryScreen } from '@features/history';
 import { HomeScreen } from '@features/home';
 import { LibraryScreen } from '@features/library';
+import { RideBar } from '@features/ride';
 import { SettingsScreen } from '@features/settings';
 import { Icon, type IconName, Text } from '@shared/components';
 import type { TabParamList } from '@shared/config';
 import { t } from '@shared/i18n';
+
+import { ScreenGuard } from './ScreenGuard';
 
 const BAR_HEIGHT = 60;
 
@@ -25,6 +28,13 @@ export function MainTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      tabBar={(bar) => (
+        <>
+          <RideBar />
+          <BottomTabBar {...bar} />
+        </>
+      )}
+      screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`home.tabs.${name}`),

@@ -1,31 +1,44 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { DiscoverScreen } from '@features/discover';
 import { RideDetailScreen } from '@features/history';
+import { ImportProgress } from '@features/library';
 import { PlannerScreen } from '@features/planner';
-import { NavigationScreen, RideSummaryScreen } from '@features/ride';
+import { NavigationScreen, RideRecovery, RideSummaryScreen } from '@features/ride';
 import { RouteReadyScreen } from '@features/routeReady';
 import { AboutScreen } from '@features/settings';
 import { rootNavigation, type RootStackParamList } from '@shared/config';
 import { useIsDark, usePalette } from '@shared/design';
-import { t } from '@shared/i18n';
 
+import { listenToOutside } from './incoming';
 import { MainTabs } from './MainTabs';
+import { ScreenGuard } from './ScreenGuard';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { primary, page, surface, text, border } = usePalette();
   const colors = { ...DefaultTheme.colors, primary, background: page, card: surface, text, border };
+  const isDark = useIsDark();
+  const [screen, setScreen] = useState<string | null>(null);
+  const isReady = screen !== null;
+  useEffect(() => (isReady ? listenToOutside() : undefined), [isReady]);
   return (
     <NavigationContainer
       ref={rootNavigation}
-      theme={{ ...DefaultTheme, dark: useIsDark(), colors }}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      theme={{ ...DefaultTheme, dark: isDark, colors }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setScreen('Map')}
+      onStateChange={() => setScreen(rootNavigation.getCurrentRoute()?.name ?? 'Map')}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <StatusBar style={isDark || (isReady && screen !== 'Map') ? 'light' : 'dark'} />
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Planner" component={PlannerScreen} />
         <Stack.Screen name="RouteReady" component={RouteReadyScreen} />
@@ -35,6 +48,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="RideDetail" component={RideDetailScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
+      {isReady ? <RideRecovery /> : null}
+      <ImportProgress />
     </NavigationContainer>
   );
 }

@@ -1,0 +1,133 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, test, VADUZ } from './support/app';
+
+const gpx = (body) => ({
+  name: 'ride.gpx',
+  mimeType: 'application/gpx+xml',
+  buffer: Buffer.from(`<gpx version="1.1">${body}</gpx>`),
+});
+const TRACK =
+  '<trk><name>Rhine</name><trkseg><trkpt lat="47.14" lon="9.52"/><trkpt lat="47.143" lon="9.52"/></trkseg></trk>';
+
+async function planToSchaan(app, page) {
+  await app.open();
+  await page.getByLabel('Where to?').first().fill('Schaan');
+  await app
+    .button(/Schaan/)
+    .first()
+    .click();
+  await app.tap('Calculate');
+  await expect(variants(page)).toHaveCount(3);
+}
+
+const variants = (page) => page.getByRole('radio', { name: /^Route [ABC]/ });
+
+test('1. offline, the empty hint shows and the demo route gives cues', async ({ app, page }) => {
+  app.expectsNetworkFailures = true;
+  await app.standIn.stop();
+  await app.open();
+  await app.setOffline(true);
+  await expect(app.text('Plan, import or try demo')).toBeVisible();
+  await app.tap('Demo Route');
+  await expect(page.getByTestId('cue')).toBeVisible();
+  await page.getByRole('radio', { name: '5×' }).click();
+  await expect.poll(() => app.spoken.join(' ')).toMatch(/roundabout.*(left|right)/i);
+  expect(app.buzzes.length).toBeGreaterThan(0);
+});
+
+test('2. from here to an address gives A to C with distance, gain and time', async ({ app, page }) => {
+  await planToSchaan(app, page);
+  for (const card of await variants(page).all()) {
+    await expect(card).toHaveAccessibleName(/\d\skm, ↑\s\d+\sm, .*\d+ min/);
+  }
+  await app.shot('route-ready');
+});
+
+test('4. three waypoints survive import, saving and export', async ({ app, page }) => {
+  const names = ['Café &amp; Bar', '007', 'Brücke'];
+  await app.open();
+  await app.importGpx(
+    gpx(names.map((name) => `<wpt lat="47.141" lon="9.52"><name>${name}</name></wpt>`).join('') + TRACK),
+  );
+  await app.tap('Save');
+  await expect(app.button('Saved')).toBeVisible();
+  await page.reload();
+  await app.tab('Library');
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Export GPX/)]);
+  const exported = readFileSync(await download.path(), 'utf8');
+  expect([...exported.matchAll(/<wpt .*?<name>(.*?)<\/name>/gs)].map((match) => match[1])).toEqual(names);
+});
+
+test('5. a corrupt file gets its message and the app goes on', async ({ app }) => {
+  await app.open();
+  await app.shot('map');
+  await app.importGpx(gpx('<trk><trkseg><trkpt lat="91" lon="x"/></trkseg></trk>'));
+  await expect(app.text('This file has no usable track')).toBeVisible();
+});
+
+test('6. leaving the route warns, then reroutes to the same destination', async ({ app, page }) => {
+  await planToSchaan(app, page);
+  await app.tap('Start');
+  await expect(page.getByTestId('cue')).toBeVisible();
+  const ends = () =>
+    app.standIn.requestsTo('brouter').map(({ url }) => url.searchParams.get('lonlats').split('|').at(-1));
+  const planned = ends().length;
+  for (let second = 0; second < 60 && ends().length === planned; second++) {
+    await app.moveTo({ lat: VADUZ.lat - second * 0.00009, lon: VADUZ.lon, speedMps: 10, courseDeg: 180 });
+    await page.waitForTimeout(1000);
+  }
+  expect(ends().slice(planned)).toEqual([ends()[0]]);
+  expect(app.spoken.join(' ')).toMatch(/off route/i);
+  await app.shot('riding');
+});
+
+test('11. with storage full, saving a route offers Retry and then saves it once', async ({ app, page }) => {
+  await app.open();
+  await app.importGpx(gpx(TRACK));
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.freeSpace = () => void (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+    };
+  });
+  await app.tap('Save');
+  await expect(app.text('Could not save route')).toBeVisible();
+  await page.evaluate(() => window.freeSpace());
+  await app.button('Retry').last().click();
+  await expect(app.button('Saved')).toBeVisible();
+  await app.tap('Back');
+  await app.tab('Library');
+  await expect(app.text('1 saved route')).toBeVisible();
+});
+
+test('settings take effect and outlast a reload', async ({ app, page }) => {
+  await app.open();
+  await app.tab('Settings');
+  await page.getByRole('switch', { name: /^Voice/ }).click();
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  await expect(app.text(/650\sft/)).toBeVisible();
+  await app.tap(/^About/);
+  await expect(app.text('does not replace traffic signs')).toBeVisible();
+  await page.reload();
+  await app.tab('Settings');
+  await expect(page.getByRole('switch', { name: /^Voice/ })).not.toBeChecked();
+  await app.shot('settings');
+});
+
+test.describe('on the local services', () => {
+  test.use({ usesLocalServices: true });
+
+  test('3. a round trip of 30 km gives three loops in three directions', async ({ app, page }) => {
+    await app.open();
+    await app.tap('Plan');
+    await page.getByRole('switch', { name: 'Round trip' }).click();
+    await page.getByRole('radio', { name: /^30\skm/ }).click();
+    await app.tap('Calculate');
+    await expect(variants(page)).toHaveCount(3);
+    const cards = await variants(page).evaluateAll((all) => all.map((card) => card.ariaLabel.split(', ')));
+    expect(new Set(cards.map(([, direction]) => direction)).size).toBe(3);
+    for (const [, , distance] of cards) expect(Math.abs(parseFloat(distance) - 30)).toBeLessThanOrEqual(6);
+  });
+});
