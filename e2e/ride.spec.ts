@@ -34,6 +34,8 @@ test('a real GPX is ridden by geolocation, and a reload loses neither ride nor t
     await expect(figures).toHaveAccessibleName(`${((line.lengthM - toM) / 1000).toFixed(1)}\u00a0km left`);
   }
 
+  // Before the page opens: taking over its clock later would set running animations back in time.
+  await page.clock.install();
   await app.open({ at: line.points[0] });
   await app.importGpx(file);
   await app.tap('Start');
