@@ -3,7 +3,7 @@ import { cpSync } from 'node:fs';
 
 const WORKER = 'maplibre-gl-worker.mjs';
 
-export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Builds the browser app into a folder that any file server can serve. */
 export function exportWeb(folder: string, env: Record<string, string> = {}): void {

@@ -3,4 +3,3 @@ export { createLiveStatus } from './services/liveStatus.service';
 export { createLocalLiveStatus } from './services/localLiveStatus.service';
 export { systemSurfaces } from './services/surfaces.service';
 export { onSystemAction } from './services/systemActions.service';
-export type { SystemAction } from './types';

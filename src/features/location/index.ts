@@ -2,4 +2,4 @@ export { useLiveFix } from './hooks/useLiveFix';
 export { beginRideFixes, defineFixTask, endRideFixes, onEveryRideFix } from './services/rideFixes.service';
 export { currentFix } from './services/watch.service';
 export { askForLocation, useWhereabouts } from './store/whereaboutsStore';
-export type { FixReach, LocationAccess } from './types';
+export type { FixReach } from './types';

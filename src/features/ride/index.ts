@@ -4,13 +4,7 @@ export { TurnIcon } from './components/TurnIcon';
 export { NavigationScreen } from './screens/NavigationScreen';
 export { RideSummaryScreen } from './screens/RideSummaryScreen';
 export { beginRecovery, takeFixes } from './services/recovery.service';
-export {
-  followRide,
-  rideActions,
-  startLastRoute,
-  startRide,
-  stopRide,
-} from './services/rideCommands.service';
+export { rideActions, startRide, stopRide } from './services/rideCommands.service';
 export { routeVia } from './services/rideRunner.via';
 export { instructionText } from './services/spokenText';
 export { useRideStatus } from './store/rideStore';

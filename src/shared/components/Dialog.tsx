@@ -10,7 +10,7 @@ import type { Action } from './Notice';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
 
-export interface DialogAction extends Action {
+interface DialogAction extends Action {
   variant?: ButtonVariant;
   isDisabled?: boolean;
   isBusy?: boolean;

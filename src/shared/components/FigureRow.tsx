@@ -6,7 +6,7 @@ import { space, themedStyles } from '@shared/design';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
   icon?: IconName;

@@ -4,7 +4,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
-export { type Figure, FigureRow } from './FigureRow';
+export { FigureRow } from './FigureRow';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
