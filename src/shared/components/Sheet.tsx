@@ -33,7 +33,7 @@ export function Sheet({
   useAndroidBack(onClose);
 
   return (
-    <View style={styles.layer}>
+    <View style={styles.layer} testID="sheet">
       <BottomSheet
         snapPoints={[`${heightPct}%`, '100%']}
         topInset={top + space.sm}

@@ -42,7 +42,12 @@ function ToastCard({ text, action, isError, onHide }: ToastCardProps): ReactElem
     action?.onPress();
   };
   return (
-    <View role="alert" aria-live="polite" style={[styles.toast, isError && styles.error, { width }]}>
+    <View
+      testID="toast"
+      role="alert"
+      aria-live="polite"
+      style={[styles.toast, isError && styles.error, { width }]}
+    >
       <Text variant="label" color={isError ? 'danger' : 'text'} maxScale={1.5} style={styles.text}>
         {text}
       </Text>

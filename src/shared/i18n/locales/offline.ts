@@ -115,7 +115,7 @@ export const de: typeof en = {
     limit: 'Ein Download endet bei {{limit}}. Lade den Rest der Tour etappenweise.',
     missing: 'Ein Teil dieser Karte ist nicht mehr auf dem Gerät. Ein neuer Versuch lädt ihn nach.',
   },
-  downloads: 'Heruntergeladene Karten',
+  downloads: 'Offline-Karten',
   downloadsUse: 'Routen: {{routes}} · {{size}}',
   noDownloads: 'Noch keine',
   clearDownloads: 'Downloads löschen',
