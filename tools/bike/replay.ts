@@ -24,7 +24,7 @@ const orIgnored = z
 
 const fixesSchema = z.array(
   z.object({
-    t: z.number(),
+    t: orIgnored,
     lat: orIgnored,
     lon: orIgnored,
     speedMps: optional,

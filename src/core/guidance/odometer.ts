@@ -6,6 +6,7 @@ import { isWeak, type Motion, STILL_MPS } from './motion';
 
 /** Track points lie this far apart; farther without a measured speed, when only distance tells jitter from riding. */
 const SPACING_M = { withSpeed: 8, withoutSpeed: 15 } as const;
+const HEIGHT_M = { lowest: -500, highest: 9000 } as const;
 const SPIKE = { slackM: 25, overMps: 25 } as const;
 /** An outage counts as riding if it is as short as a tunnel, or was covered at a bicycle's speed. */
 const OUTAGE = {
@@ -72,7 +73,8 @@ function addPoint(
 }
 
 function withHeight(odometer: Odometer, { altitudeM }: Fix): Odometer {
-  if (typeof altitudeM !== 'number' || !Number.isFinite(altitudeM)) return odometer;
+  if (typeof altitudeM !== 'number' || !(altitudeM > HEIGHT_M.lowest && altitudeM < HEIGHT_M.highest))
+    return odometer;
   return { ...odometer, heightSumM: odometer.heightSumM + altitudeM, heights: odometer.heights + 1 };
 }
 

@@ -5,6 +5,6 @@ export { NavigationScreen } from './screens/NavigationScreen';
 export { RideSummaryScreen } from './screens/RideSummaryScreen';
 export { beginRecovery, takeFixes } from './services/recovery.service';
 export { rideActions, startRide, stopRide } from './services/rideCommands.service';
-export { routeVia } from './services/rideRunner.via';
+export { routeVia } from './services/rideRunner/viaPlace';
 export { instructionText } from './services/spokenText';
 export { useRideStatus } from './store/rideStore';

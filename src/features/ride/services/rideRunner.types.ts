@@ -19,8 +19,8 @@ export interface RideChange {
   events: RideEvent[];
   /** `view.route` is another object than before, so the journal has to store it again. */
   isRouteNew: boolean;
-  /** How many points were appended to `track()`. */
-  addedPoints: number;
+  /** The fixes that were taken in, also while paused, in the ride's time. */
+  fixes: Fix[];
 }
 
 /** Plain JSON of a few hundred bytes. With the route of its time and the track, it brings a ride back. */
@@ -58,7 +58,7 @@ export interface RideRunner {
   snapshot(): RideSnapshot;
   /** The runner's own arrays, which only grow. */
   track(): Path<TrackPoint>;
-  /** On a real ride, pass the clock as `nowS`, so that fixes which come late stay silent. */
+  /** On a real ride, pass the clock as `nowS`, so that late fixes stay silent and wrong stamps show. */
   feed(fixes: readonly Fix[], nowS?: number): Promise<void>;
   /** Lets time pass without a fix: a lost signal, a request's deadline, the end after arrival. */
   tick(nowS: number): Promise<void>;

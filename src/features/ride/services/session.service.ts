@@ -100,7 +100,7 @@ export function openSession({ notes, writeJournal, onEnd, ...start }: SessionSta
     await Promise.allSettled([onEnd(record()), endRideFixes(), port('liveStatus').end()]);
   }
 
-  async function onChange(view: RideView, { events, isRouteNew }: RideChange): Promise<void> {
+  async function onChange(view: RideView, { events, isRouteNew, fixes }: RideChange): Promise<void> {
     if (ending.signal.aborted) return;
     if (view.state === 'finished') return end();
     useRide.setState({ view });
@@ -115,6 +115,7 @@ export function openSession({ notes, writeJournal, onEnd, ...start }: SessionSta
       Math.abs((view.t ?? 0) - (journaled.t ?? 0)) >= JOURNAL_EVERY_S;
     await Promise.allSettled([
       isJournalDue && journal(),
+      !isSimulated && usePreferences.getState().medals && awardMedals(fixes),
       port('liveStatus').update(glanceOf(view, usePreferences.getState().units, isSimulated)),
     ]);
   }
@@ -143,9 +144,7 @@ export function openSession({ notes, writeJournal, onEnd, ...start }: SessionSta
   return {
     runner,
     simulation,
-    async feed(fixes) {
-      await Promise.all([runner.feed(fixes, nowS()), usePreferences.getState().medals && awardMedals(fixes)]);
-    },
+    feed: (fixes) => runner.feed(fixes, nowS()),
     async listen() {
       if (isSimulated) return;
       const note = (reach: FixReach): void => void (ending.signal.aborted || useRide.setState({ reach }));

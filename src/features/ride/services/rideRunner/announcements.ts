@@ -3,9 +3,9 @@ import type { Settings, Units } from '@core/model';
 import { t } from '@shared/i18n';
 import type { Buzz, Haptics, Voice } from '@shared/ports';
 
-import type { Outcome } from './rideRunner.errands';
-import type { RideEvent } from './rideRunner.types';
-import { cueText, directionText, spokenDistance } from './spokenText';
+import type { Outcome } from './errands';
+import type { RideEvent } from '../rideRunner.types';
+import { cueText, directionText, spokenDistance } from '../spokenText';
 
 /** A shorter stretch of the line is not worth a word when it is skipped. */
 const SKIP_WORTH_TELLING_M = 100;

@@ -9,12 +9,13 @@ import {
   step,
   viewOf,
 } from '@core/guidance';
-import type { Path, TargetKind, TrackPoint } from '@core/model';
+import type { Fix, Path, TargetKind, TrackPoint } from '@core/model';
 import { isClosed, type Joint, keepsItsLine, NO_JOINT, NO_STREAK, type Streak } from '@core/reroute';
 
-import { announce, type Announcement, announcementOf } from './rideRunner.announcer';
-import type { Errand } from './rideRunner.errands';
-import type { RideRunnerDeps, RideSnapshot, RideStart, RideView } from './rideRunner.types';
+import { announce, type Announcement, announcementOf } from './announcements';
+import type { Errand } from './errands';
+import { RideClock } from './rideClock';
+import type { RideRunnerDeps, RideSnapshot, RideStart, RideView } from '../rideRunner.types';
 
 /** After this many requests in a row the warnings are shown, but no longer spoken. */
 const SPOKEN_REQUESTS = 2;
@@ -24,12 +25,14 @@ const snapshotSchema = z.object({
   memory: z.looseObject({ place: z.looseObject({ progressM: z.number() }) }),
   targetKind: z.enum(['destination', 'loop', 'start']),
   joint: z.object({ ownFromM: z.number(), aimM: z.number() }),
+  clockShiftS: z.number().default(0),
 });
 
 /** A ride's state, and the one path by which events change it and its changes get out. */
 export class RideCore {
   state: GuidanceState;
   readonly track: Path<TrackPoint>;
+  readonly clock: RideClock;
   targetKind: TargetKind;
   joint: Joint;
   streak: Streak = NO_STREAK;
@@ -38,7 +41,8 @@ export class RideCore {
   failure: { errand: Errand; message: string; untilT: number } | null = null;
 
   private announcements: Announcement[] = [];
-  private published: { route: RideView['route']; points: number };
+  private fixes: Fix[] = [];
+  private publishedRoute: RideView['route'];
 
   constructor(
     readonly deps: RideRunnerDeps,
@@ -47,9 +51,10 @@ export class RideCore {
     const saved = resume && snapshotSchema.parse(resume.snapshot);
     this.state = startGuidance(route, saved?.memory as GuidanceMemory | undefined);
     this.track = { points: resume?.track.points.slice() ?? [], gaps: resume?.track.gaps.slice() ?? [] };
+    this.clock = new RideClock(this.state.odometer.fix ?? this.track.points.at(-1), saved?.clockShiftS);
     this.targetKind = saved?.targetKind ?? (isClosed(route) && keepsItsLine(route) ? 'loop' : 'destination');
     this.joint = saved?.joint ?? NO_JOINT;
-    this.published = { route, points: this.track.points.length };
+    this.publishedRoute = route;
   }
 
   get isCalm(): boolean {
@@ -57,7 +62,8 @@ export class RideCore {
   }
 
   snapshot(): RideSnapshot {
-    return { version: 1, memory: memoryOf(this.state), targetKind: this.targetKind, joint: this.joint };
+    const { state, targetKind, joint, clock } = this;
+    return { version: 1, memory: memoryOf(state), targetKind, joint, clockShiftS: clock.shiftS };
   }
 
   view(): RideView {
@@ -70,6 +76,11 @@ export class RideCore {
   }
 
   /** What a fix from the past gives rise to is reported, but neither spoken nor felt. */
+  takeFix(fix: Fix, isPast: boolean): void {
+    this.fixes.push(fix);
+    this.dispatch({ type: 'fix', fix, cueDistancesM: this.deps.settings().cueDistancesM }, isPast);
+  }
+
   dispatch(event: GuidanceEvent, isPast = false): void {
     const [state, effects] = step(this.state, event);
     this.state = state;
@@ -89,15 +100,16 @@ export class RideCore {
   }
 
   async publish(): Promise<void> {
-    const { announcements, published, deps } = this;
+    const { announcements, fixes, publishedRoute, deps } = this;
     const view = this.view();
     this.announcements = [];
-    this.published = { route: view.route, points: this.track.points.length };
+    this.fixes = [];
+    this.publishedRoute = view.route;
     if (announcements.length > 0) announce(announcements, view.progressM, deps.settings(), deps);
     await deps.onChange(view, {
       events: announcements.flatMap(({ event }) => (event ? [event] : [])),
-      isRouteNew: view.route !== published.route,
-      addedPoints: this.track.points.length - published.points,
+      isRouteNew: view.route !== publishedRoute,
+      fixes,
     });
   }
 }

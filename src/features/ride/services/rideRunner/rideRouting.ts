@@ -3,10 +3,10 @@ import { Problem, type Route, type RoutePoint, ROUTING } from '@core/model';
 import { isRequestDue, NO_STREAK, pointOf, startFrom } from '@core/reroute';
 import { explain, t, withCause } from '@shared/i18n';
 
-import { announcementOfRoute, notice, stopSkippedText } from './rideRunner.announcer';
-import type { RideCore } from './rideRunner.core';
-import { type Errand, type Outcome, positionOf, runErrand, type Situation } from './rideRunner.errands';
-import { runAtOnce } from './rideRunner.via';
+import { announcementOfRoute, notice, stopSkippedText } from './announcements';
+import { type Errand, type Outcome, positionOf, runErrand, type Situation } from './errands';
+import type { RideCore } from './rideCore';
+import { runAtOnce } from './viaPlace';
 
 /** A rider who has followed a route for this far has taken it on, and the next request need not wait. */
 const SETTLED_AFTER_M = 150;

@@ -15,7 +15,7 @@ import {
   whereOn,
 } from '@test/support/scenario';
 
-import { routeVia } from './rideRunner.via';
+import { routeVia } from './viaPlace';
 
 const rounded = (targets) => targets.map((target) => target.map((metres) => Math.round(metres) + 0));
 const waypoints = ['A & B', 'Café', '007'].map((name, order) => ({ ...at(0, 2000 + 500 * order), name }));

@@ -1,11 +1,10 @@
 import type { Fix } from '@core/model';
 import { NO_STREAK } from '@core/reroute';
 
-import { createFixClock } from './rideRunner.clock';
-import { RideCore } from './rideRunner.core';
-import type { Errand } from './rideRunner.errands';
-import { RideRouting } from './rideRunner.routing';
-import type { CreateRideRunner } from './rideRunner.types';
+import type { Errand } from './errands';
+import { RideCore } from './rideCore';
+import { RideRouting } from './rideRouting';
+import type { CreateRideRunner } from '../rideRunner.types';
 
 /** What was due at a fix this old is no longer said. */
 const PAST_AFTER_S = 10;
@@ -14,7 +13,6 @@ const PAST_AFTER_S = 10;
 export const createRideRunner: CreateRideRunner = (deps, start) => {
   const ride = new RideCore(deps, start);
   const routing = new RideRouting(ride, Boolean(start.isSimulated));
-  const clock = createFixClock();
 
   async function change(act: () => Promise<void> | undefined | void, t?: number): Promise<void> {
     if (ride.state.isFinished) return;
@@ -24,19 +22,13 @@ export const createRideRunner: CreateRideRunner = (deps, start) => {
   const wish = (errand: Errand): Promise<void> => change(() => routing.begin(errand));
 
   function feed(fixes: readonly Fix[], nowS?: number): Promise<void> {
-    const inOrder = fixes.filter(({ t }) => Number.isFinite(t)).sort((a, b) => a.t - b.t);
-    const newestT = inOrder.at(-1)?.t;
-    if (newestT === undefined) return Promise.resolve();
-    if (nowS !== undefined) clock.hear(newestT, nowS);
-    const t = nowS === undefined ? newestT : clock.at(nowS);
-    const { cueDistancesM } = deps.settings();
-    return change(() => {
-      for (const fix of inOrder) ride.dispatch({ type: 'fix', fix, cueDistancesM }, t - fix.t > PAST_AFTER_S);
-    }, t);
+    const admitted = ride.clock.admit(fixes, nowS);
+    const t = ride.clock.at(nowS);
+    return change(() => admitted.forEach((fix) => ride.takeFix(fix, t - fix.t > PAST_AFTER_S)), t);
   }
 
   function tick(nowS: number): Promise<void> {
-    const t = clock.at(nowS);
+    const t = ride.clock.at(nowS);
     return change(() => ride.dispatch({ type: 'tick', t }), t);
   }
 

@@ -26,7 +26,7 @@ import {
 import { assembleRoute } from '@core/route';
 import { t } from '@shared/i18n';
 
-import { inPlaceOf, type Plan, type RunJob, takeSideTrip } from './rideRunner.via';
+import { inPlaceOf, type Plan, type RunJob, takeSideTrip } from './viaPlace';
 
 /** A reason for another route. All but the first are the rider's wish. */
 export type Errand =
