@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { isOnEarth } from '@core/geometry';
 import { type Job, STEPS_PER_YIELD } from '@core/job';
 import { GPX, type LatLngEle, Problem, type Waypoint } from '@core/model';
@@ -9,6 +7,7 @@ import {
   attributesOf,
   childrenOf,
   fieldOf,
+  isUnparsed,
   parseFully,
   parseSlice,
   tagOf,
@@ -53,8 +52,6 @@ const FIELD_PATTERNS = {
 };
 const HAS_ZONE = /(?:z|[+-]\d\d:?\d\d)$/i;
 
-const positionSchema = z.custom<GpxPoint>((point) => isOnEarth(point as GpxPoint));
-
 /** NaN unless the text is a decimal number. Some programs write it with the comma of their user's language. */
 function numberOf(text = ''): number {
   const value = Number(text);
@@ -70,12 +67,13 @@ const nameOf = (text = ''): string => text.replace(/\s+/g, ' ').trim().normalize
 
 function positionOf(node: XmlNode): GpxPoint | undefined {
   const { lat, lon } = attributesOf(node);
-  return positionSchema.safeParse({ lat: numberOf(lat), lon: numberOf(lon) }).data;
+  const position = { lat: numberOf(lat), lon: numberOf(lon) };
+  return isOnEarth(position) ? position : undefined;
 }
 
 function pointFieldOf(children: XmlNode[], tag: keyof typeof FIELD_PATTERNS): string | undefined {
-  const unparsed = children.length === 1 ? children[0]['#text'] : undefined;
-  if (typeof unparsed !== 'string') return fieldOf(children, tag);
+  if (!isUnparsed(children)) return fieldOf(children, tag);
+  const unparsed = children[0]['#text'];
   if (unparsed.length > LONGEST_PLAIN_POINT) return fieldOf(parseFully(unparsed), tag);
   return FIELD_PATTERNS[tag].exec(unparsed)?.[1];
 }
@@ -88,10 +86,16 @@ function waypointOf(node: XmlNode, children: XmlNode[]): Waypoint | undefined {
   return position && { ...position, name: nameOf(fieldOf(children, 'name')), ...(desc ? { desc } : {}) };
 }
 
+/** Takes the place of a track without points, but for the first, which may name the file. */
 function openTrack(tracks: GpxTrack[]): GpxTrack {
-  const track = { name: '', segments: [[]], validPoints: 0, droppedPoints: 0 };
+  const unused = tracks.length > 1 && tracks[tracks.length - 1].validPoints === 0 ? tracks.pop() : undefined;
+  const track = { name: '', segments: [[]], validPoints: 0, droppedPoints: unused?.droppedPoints ?? 0 };
   tracks.push(track);
   return track;
+}
+
+function openSegment({ segments }: GpxTrack): void {
+  if (segments[segments.length - 1].length > 0) segments.push([]);
 }
 
 const currentOf = (tracks: GpxTrack[]): GpxTrack => tracks[tracks.length - 1] ?? openTrack(tracks);
@@ -153,6 +157,8 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
   }
 
   function take(node: XmlNode, parent: string): void {
+    // Nearly all of a file.
+    if (isUnparsed(node.trkpt)) return addPoint(currentOf(found.tracks), node, node.trkpt);
     const tag = tagOf(node);
     const children = childrenOf(node, tag);
     switch (tag) {
@@ -165,7 +171,7 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
         addPoint(currentOf(found.routes), node, children);
         break;
       case 'trkseg':
-        currentOf(found.tracks).segments.push([]);
+        openSegment(currentOf(found.tracks));
         break;
       case 'trk':
       case 'rte':
@@ -191,7 +197,8 @@ export function* parseDocument(bytes: Uint8Array, { withTimes = false } = {}): J
   }
 
   for (const { xml, share, hasRootEnd } of slicesOf(bytes)) {
-    parseSlice(xml).forEach((node) => take(node, ''));
+    const nodes = parseSlice(xml);
+    for (let index = 0; index < nodes.length; index++) take(nodes[index], '');
     found.hasRootEnd ||= hasRootEnd;
     yield share;
   }

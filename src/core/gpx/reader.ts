@@ -49,7 +49,8 @@ function* segmentsOf(tracks: GpxTrack[]): Generator<{ track: GpxTrack; segment: 
 function* join(tracks: GpxTrack[]): Job<Path & { stages: StageSpan[] }> {
   const points: GpxPoint[] = [];
   const gaps: number[] = [];
-  const stages = new Map<GpxTrack, StageSpan>();
+  const stages: StageSpan[] = [];
+  let current: { track: GpxTrack; stage: StageSpan } | undefined;
   const pieces = segmentsOf(tracks);
   for (let next = pieces.next().value, count = 1; next; count++) {
     if (count % STEPS_PER_YIELD === 0) yield;
@@ -63,10 +64,13 @@ function* join(tracks: GpxTrack[]): Job<Path & { stages: StageSpan[] }> {
     for (let index = 0; index < segment.length; index++) {
       if (points.push(segment[index]) % STEPS_PER_YIELD === 0) yield;
     }
-    const stage = { name: track.name, startIdx, ...stages.get(track), endIdx: points.length - 1 };
-    stages.set(track, stage);
+    if (current?.track !== track)
+      current = { track, stage: { name: track.name, startIdx, endIdx: startIdx } };
+    const { stage } = current;
+    stage.endIdx = points.length - 1;
+    if (stage.endIdx > stage.startIdx && stages[stages.length - 1] !== stage) stages.push(stage);
   }
-  return { points, gaps, stages: [...stages.values()].filter((stage) => stage.endIdx > stage.startIdx) };
+  return { points, gaps, stages };
 }
 
 /** Reads a file's tracks or, if none has a valid point, its routes. */

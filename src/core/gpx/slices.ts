@@ -5,7 +5,7 @@ import { Problem } from '@core/model';
 
 const CHUNK_BYTES = 8192;
 /** With no point in sight for this long, a slice ends at any tag. */
-const LONGEST_SLICE = 24_000;
+const LONGEST_SLICE = { characters: 24_000, tags: 1000 };
 /** Of a longer text, such as an embedded photo, only the beginning is kept. */
 const LONGEST_TEXT = 12_000;
 /** Enough for the start of a comment's or a CDATA section's closing mark. */
@@ -34,6 +34,9 @@ const markupOf = (text: string): string =>
 const lastBoundary = (markup: string): number =>
   Math.max(markup.lastIndexOf('<'), markup.lastIndexOf('>') + 1);
 
+const isOverlong = (markup: string): boolean =>
+  markup.length > LONGEST_SLICE.characters || markup.split('<').length > LONGEST_SLICE.tags;
+
 function lastLandmark(markup: string): number {
   for (let at = markup.lastIndexOf('<'); at > 0; at = markup.lastIndexOf('<', at - 1)) {
     LANDMARK.lastIndex = at;
@@ -56,7 +59,9 @@ export function* slicesOf(bytes: Uint8Array): Generator<Slice> {
     if (markup.includes('<!ENTITY')) throw new Problem('gpx.entities');
 
     const boundary = lastBoundary(markup);
-    const cut = isLast ? boundary : lastLandmark(markup) || (boundary > LONGEST_SLICE ? boundary : 0);
+    const cut = isLast
+      ? boundary
+      : lastLandmark(markup) || (isOverlong(markup.slice(0, boundary)) ? boundary : 0);
     const xml = pending.slice(0, cut);
     pending =
       pending.length - boundary > LONGEST_TEXT + TEXT_TAIL

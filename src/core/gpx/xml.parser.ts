@@ -52,6 +52,9 @@ export function parseSlice(xml: string): XmlNode[] {
   }
 }
 
+export const isUnparsed = (children: unknown): children is [{ '#text': string }] =>
+  Array.isArray(children) && children.length === 1 && typeof children[0]['#text'] === 'string';
+
 export function tagOf(node: XmlNode): string {
   for (const key in node) if (key !== ':@') return key;
   return '';
