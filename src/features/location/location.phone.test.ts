@@ -104,17 +104,17 @@ describe('a ride’s fixes', () => {
     expect(seconds).toEqual([1]);
   });
 
-  it('arrive in order and once each', async () => {
+  it('go on after one from the future, and after the clock is set back', async () => {
     await beginRideFixes();
-    await gps.report(at(3), at(1), at(3));
-    await gps.report(at(2), at(4));
-    expect(seconds).toEqual([1, 3, 4]);
+    for (const second of [1, 86_400, 2, -3600]) await gps.report(at(second));
+    expect(seconds).toEqual([1, 86_400, 2, -3600]);
   });
 
   it('skip the old position with which iOS opens', async () => {
     await beginRideFixes();
-    await gps.report(at(-600));
-    expect(seconds).toEqual(Platform.OS === 'ios' ? [] : [-600]);
+    await gps.fail();
+    await gps.report(at(-600), at(0));
+    expect(seconds).toEqual(Platform.OS === 'ios' ? [0] : [-600, 0]);
   });
 
   it('12c: come only on screen when "always" is denied', async () => {

@@ -6,16 +6,16 @@ import type { Fix } from '@core/model';
 import { lightPalette } from '@shared/design/palette';
 import { t } from '@shared/i18n';
 
-import { cachedBeforeT, EVERY_SECOND, fixesFrom } from './receiver.service';
+import { createFixReader, EVERY_SECOND } from './receiver.service';
 
 const TASK = 'ride-fixes';
 
-let staleT = -Infinity;
+let read = createFixReader();
 
 export function defineBackgroundTask(onFixes: (fixes: Fix[]) => Promise<void>): void {
   // iOS also calls with passing errors, which carry no data and need no answer.
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
-    onFixes(fixesFrom(data?.locations ?? []).filter((fix) => fix.t > staleT)),
+    onFixes(read(data?.locations ?? [])),
   );
 }
 
@@ -35,7 +35,7 @@ export async function stopBackgroundFixes(): Promise<void> {
 export async function startBackgroundFixes(): Promise<void> {
   // A registration left by a killed app can look alive and deliver nothing.
   await stopBackgroundFixes();
-  staleT = cachedBeforeT();
+  read = createFixReader();
   await Location.startLocationUpdatesAsync(TASK, {
     ...EVERY_SECOND,
     activityType: Location.ActivityType.Fitness,

@@ -1,6 +1,4 @@
-import fc from 'fast-check';
-
-import { fixesAfter, fixFrom } from './fix.utils';
+import { fixFrom } from './fix.utils';
 
 const known = {
   latitude: 47,
@@ -40,20 +38,4 @@ describe('fixFrom', () => {
   it('drops a fix that iOS marks as invalid', () => {
     expect(fixFrom({ ...known, accuracy: -1 }, 0, 'ios')).toBeNull();
   });
-});
-
-it('fixesAfter gives each newer time once, in order', () => {
-  const time = fc.integer({ min: 0, max: 20 });
-  fc.assert(
-    fc.property(fc.array(time), time, (times, afterT) => {
-      const kept = fixesAfter(
-        times.map((t) => ({ t, lat: 0, lon: 0 })),
-        afterT,
-      );
-      expect(kept.map(({ t }) => t)).toEqual(
-        [...new Set(times)].filter((t) => t > afterT).sort((a, b) => a - b),
-      );
-    }),
-    { seed: 1 },
-  );
 });

@@ -23,10 +23,3 @@ export function fixFrom(coords: LocationObjectCoords, epochMs: number, system: s
     altitudeM: hasAltitude ? (altitude ?? undefined) : undefined,
   };
 }
-
-/** Batches arrive late, out of order and twice. */
-export const fixesAfter = (fixes: Fix[], afterT: number): Fix[] =>
-  fixes
-    .filter(({ t }) => t > afterT)
-    .sort((one, other) => one.t - other.t)
-    .filter(({ t }, index, sorted) => t !== sorted[index - 1]?.t);

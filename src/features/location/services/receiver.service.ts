@@ -28,24 +28,29 @@ export async function readPermit(mayAsk: boolean): Promise<Permit> {
   };
 }
 
-export const fixesFrom = (locations: Location.LocationObject[]): Fix[] =>
-  locations.flatMap(({ coords, timestamp }) => fixFrom(coords, timestamp, Platform.OS) ?? []);
+/** The last fix, if it still says where the rider is. */
+export const stillStanding = (fix: Fix): Fix | null =>
+  Math.abs(Date.now() / 1000 - fix.t) < STANDS_FOR_S ? fix : null;
 
-/** iOS opens with a cached position, however old. Android does not, and its fixes keep the satellites' time. */
-export const cachedBeforeT = (): number =>
-  Platform.OS === 'ios' ? Date.now() / 1000 - STANDS_FOR_S : -Infinity;
+/** Reads one run of the receiver. iOS opens each with a cached position, however old, which is left out. */
+export function createFixReader(): (locations: Location.LocationObject[]) => Fix[] {
+  let isOpening = Platform.OS === 'ios';
+  return (locations) => {
+    const fixes = locations.flatMap(({ coords, timestamp }) => fixFrom(coords, timestamp, Platform.OS) ?? []);
+    // Only the first delivery is judged, so that a clock that is wrong or gets set cannot shut the rest out.
+    const kept = isOpening ? fixes.filter(stillStanding) : fixes;
+    isOpening &&= fixes.length === 0;
+    return kept;
+  };
+}
 
 /** The system suspends this while the app is not on screen. */
 export function receiveFixes(onFix: (fix: Fix) => void, onLost: () => void): () => void {
-  const staleT = cachedBeforeT();
+  const read = createFixReader();
   const watch = Location.watchPositionAsync(
     EVERY_SECOND,
-    (location) => fixesFrom([location]).forEach((fix) => fix.t > staleT && onFix(fix)),
+    (location) => read([location]).forEach((fix) => onFix(fix)),
     onLost,
   ).catch(onLost);
   return () => void watch.then((subscription) => subscription?.remove());
 }
-
-/** The last fix, if it still says where the rider is. */
-export const stillStanding = (fix: Fix): Fix | null =>
-  Date.now() / 1000 - fix.t < STANDS_FOR_S ? fix : null;

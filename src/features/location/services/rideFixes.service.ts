@@ -12,13 +12,11 @@ import {
   startBackgroundFixes,
   stopBackgroundFixes,
 } from './background.service';
-import { fixesAfter } from './fix.utils';
 import { followAccess, watchFixes } from './watch.service';
 
 type FixHandler = (fixes: Fix[]) => Promise<void>;
 
 let handleFixes: FixHandler = async () => {};
-let newestT = -Infinity;
 let stopWatching: (() => void) | null = null;
 /** Changes with every begin and end, so that a begin still waiting on a prompt can tell it is outdated. */
 let round = 0;
@@ -39,10 +37,9 @@ async function startOnceInFront(ownRound: number): Promise<boolean> {
   return (await switchTask(startBackgroundFixes)) || (!isInFront() && startOnceInFront(ownRound));
 }
 
-async function deliver(batch: Fix[]): Promise<void> {
-  const fixes = fixesAfter(batch, newestT);
+/** As they come: late, out of order or twice. Only the ride can tell which stamps to trust. */
+async function deliver(fixes: Fix[]): Promise<void> {
   if (fixes.length === 0) return;
-  newestT = fixes[fixes.length - 1].t;
   observers.forEach((observer) => observer());
   await handleFixes(fixes);
 }
@@ -96,7 +93,6 @@ export async function endRideFixes(): Promise<void> {
 /** Asks for "always", and never rejects. `onUpgrade` tells when a lesser reach has become 'background'. */
 export async function beginRideFixes(onUpgrade: () => void = () => {}): Promise<FixReach> {
   const own = ++round;
-  newestT = -Infinity;
   endWatch();
   if (await isWokenByTask().catch(() => false)) return 'background';
   await askForLocation();
