@@ -20,6 +20,7 @@ const USAGE = {
     NSHealthUpdateUsageDescription: 'Rides that you choose are saved to Health as cycling workouts.',
     NSHealthShareUsageDescription:
       'The app reads nothing from Health. It only saves the rides that you choose.',
+    NSMotionUsageDescription: 'The app does not use your motion and fitness data.',
   },
   de: {
     NSLocationWhenInUseUsageDescription:
@@ -30,6 +31,7 @@ const USAGE = {
       'Fahrten, die du auswählst, werden in Health als Radtraining gespeichert.',
     NSHealthShareUsageDescription:
       'Die App liest nichts aus Health. Sie speichert nur Fahrten, die du auswählst.',
+    NSMotionUsageDescription: 'Die App verwendet deine Bewegungs- und Fitnessdaten nicht.',
   },
 };
 
@@ -98,6 +100,7 @@ const android: ExpoConfig['android'] = {
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.RECORD_AUDIO',
     'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ],
   intentFilters: [
     // Mail programs and file managers label GPX in all these ways, and their addresses hide the file's name.
@@ -117,8 +120,16 @@ const android: ExpoConfig['android'] = {
 const plugins: ExpoConfig['plugins'] = [
   './plugins/withoutPush',
   ['./plugins/withStorageCap', { megabytes: 500 }],
-  // Health Connect needs Android 8.
-  ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  './plugins/withLastingScreen',
+  [
+    'expo-build-properties',
+    {
+      // Health Connect needs Android 8.
+      android: { minSdkVersion: 26 },
+      // Built with Xcode 27 and no scenes, the app stops at launch. docs/first-ride.md says what scenes cost.
+      ios: { enableSceneSupport: env.IOS_SCENES !== '0' },
+    },
+  ],
   ['expo-splash-screen', { image: MARK, imageWidth: 120, backgroundColor: GREEN }],
   ['expo-localization', { supportedLocales: Object.keys(USAGE) }],
   ['expo-dev-client', { addGeneratedScheme: false }],
@@ -131,7 +142,8 @@ const plugins: ExpoConfig['plugins'] = [
       isAndroidForegroundServiceEnabled: true,
       androidForegroundServiceIcon: MARK,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never shown, but the library links Core Motion, and Apple refuses such an upload without a text.
+      motionUsagePermission: USAGE.en.NSMotionUsageDescription,
     },
   ],
   ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
@@ -179,6 +191,8 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  // Android tints its text cursor and selection with it.
+  primaryColor: GREEN,
   icon: './assets/icons/icon.png',
   locales: { en: { ios: USAGE.en }, de: { ios: USAGE.de } },
   ios,

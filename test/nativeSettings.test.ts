@@ -36,6 +36,12 @@ describe('the generated iOS settings', () => {
     expect([...plist.UIBackgroundModes].sort()).toEqual(['audio', 'location']);
   });
 
+  it('adopt scenes, without which a build with Xcode 27 stops at launch', () => {
+    expect(plist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('claim HealthKit and the widgets’ group, but no push', () => {
     expect(entitlements).toEqual({
       'com.apple.developer.healthkit': true,
@@ -43,7 +49,7 @@ describe('the generated iOS settings', () => {
     });
   });
 
-  it('explain only location and Health, in English and in German', () => {
+  it('explain location, Health and the unused motion data, in English and in German', () => {
     // The development launcher's local-network text is stripped from release builds.
     const keys = Object.keys(plist).filter(
       (key) => /UsageDescription$/.test(key) && !/LocalNetwork/.test(key),
@@ -53,6 +59,7 @@ describe('the generated iOS settings', () => {
       'NSHealthUpdateUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
     expect(Object.keys(config.locales.de.ios).sort()).toEqual(keys);
     for (const key of keys) expect(plist[key]).toBe(config.locales.en.ios[key]);
@@ -111,6 +118,12 @@ describe('the generated Android settings', () => {
       ]),
     );
     expect(application.service.map(nameOf).join()).not.toMatch(/audio/i);
+  });
+
+  it('keep the screen, and with it the voice, through dark mode, a new text size and a Bluetooth remote', () => {
+    expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['uiMode', 'fontScale', 'keyboard', 'navigation']),
+    );
   });
 
   it('raise the storage cap, allow Health Connect and refuse cloud backup', () => {
