@@ -4,6 +4,9 @@ import { Problem } from '@core/model';
 
 import { userAgentHeader } from './userAgent';
 
+/** Parsing more would take more memory than a phone gives an app. */
+const MAX_REPLY_LENGTH = 50_000_000;
+
 export interface HttpRequest {
   url: string;
   timeoutS: number;
@@ -37,8 +40,15 @@ async function send<Body>(
       credentials: 'omit',
       signal: deadline.signal,
     });
-    return { status: response.status, body: await read(response) };
+    const body = await read(response);
+    // On Android, an abort ends the reading with what has come so far, as if that were all.
+    if (deadline.signal.aborted) throw new Error('Aborted while reading');
+    return { status: response.status, body };
   } catch (cause) {
+    if (cause instanceof Problem) {
+      abort();
+      throw cause;
+    }
     // Expo's fetch reports an abort like any other failure, so only the signals tell them apart.
     if (signal?.aborted) throw new Problem('problem.cancelled');
     throw new Problem(deadline.signal.aborted ? 'problem.timeout' : 'problem.unreachable', {}, { cause });
@@ -48,11 +58,33 @@ async function send<Body>(
   }
 }
 
-export const requestText = (request: HttpRequest): Promise<HttpReply<string>> =>
-  send(request, (response) => response.text());
+function checkLength(length: number): void {
+  if (length > MAX_REPLY_LENGTH) throw new Problem('problem.badReply');
+}
 
-export const requestBytes = (request: HttpRequest): Promise<HttpReply<ArrayBuffer>> =>
-  send(request, (response) => response.arrayBuffer());
+async function textOf(response: Response): Promise<string> {
+  const text = await response.text();
+  checkLength(text.length);
+  return text;
+}
+
+/** On Android only the stream tells of a connection that broke, and half a tile can read like a whole one. */
+async function bytesOf({ body }: Response): Promise<ArrayBuffer> {
+  const reader = body?.getReader();
+  const pieces: { at: number; piece: Uint8Array }[] = [];
+  let length = 0;
+  for (let next = await reader?.read(); next?.value; next = await reader?.read()) {
+    pieces.push({ at: length, piece: next.value });
+    checkLength((length += next.value.length));
+  }
+  const bytes = new Uint8Array(length);
+  for (const { at, piece } of pieces) bytes.set(piece, at);
+  return bytes.buffer;
+}
+
+export const requestText = (request: HttpRequest): Promise<HttpReply<string>> => send(request, textOf);
+
+export const requestBytes = (request: HttpRequest): Promise<HttpReply<ArrayBuffer>> => send(request, bytesOf);
 
 export function successBody<Body>({ status, body }: HttpReply<Body>): Body {
   if (status === 429 || status === 503 || status === 504) throw new Problem('problem.busy', { status });
