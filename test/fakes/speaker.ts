@@ -2,6 +2,8 @@ const fresh = () => ({
   /** `{ text, language, at, wasAudible, wasDucking }` of each utterance that began. */
   heard: [],
   utteranceMs: 2000,
+  loadMs: 0,
+  loadedAt: undefined,
   /** 'error' reports a failure; 'mute' never calls back; 'cut' stops half-way without a word. */
   fault: null,
   isInCall: false,

@@ -36,6 +36,20 @@ describe('the voice', () => {
     expect(speaker.isMusicDucked()).toBe(false);
   });
 
+  it.each([0, 5000])(
+    'speaks a first cue %i ms after launch as soon as a slow engine can',
+    async (afterMs) => {
+      await pass(0);
+      Object.assign(speaker, { loadMs: 3000, loadedAt: undefined });
+      voice = createVoice();
+      await pass(afterMs);
+      voice.say('Turn left', true);
+      await pass(10_000);
+      const at = Platform.OS === 'android' ? Math.max(afterMs, 3000) : afterMs;
+      expect(speaker.heard).toMatchObject([{ at, wasDucking: true }]);
+    },
+  );
+
   it('speaks the app’s language, without a region', async () => {
     chooseLanguage(['de-CH']);
     voice.say('Links abbiegen', true);
@@ -70,7 +84,6 @@ describe('the voice', () => {
     ['is cut off without a word', 'cut', 4000],
     ['never starts', 'mute', 2000],
   ])('12b: gives the music back when an utterance %s, and speaks the next', async (_, fault, withinMs) => {
-    voice.say('Ride started', false);
     await pass(5000);
     speaker.fault = fault;
     voice.say('Turn left', true);

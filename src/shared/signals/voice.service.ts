@@ -9,6 +9,8 @@ import { duckMusic, restoreMusic } from './audioFocus.service';
 /** A text that has waited longer is about a place that the rider has passed. */
 const WAITS_AT_MOST_MS = 6000;
 const STARTS_WITHIN_MS = 4000;
+/** Android's engine loads at its first use, and claims to be idle meanwhile. */
+const LOADS_WITHIN_MS = 4000;
 const MS_PER_CHARACTER = 120;
 const TEND_EVERY_MS = 1000;
 
@@ -28,8 +30,7 @@ export function createVoice(): PhoneVoice {
   let waiting: Utterance[] = [];
   let current: Utterance | undefined;
   let isMusicBack = true;
-  /** Until its first word, Android's engine is loading and claims to be idle. */
-  let isEngineReady = false;
+  const wokenAt = Date.now();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   // Native calls run one after another, or a late "restore" would silence the next cue.
@@ -55,7 +56,6 @@ export function createVoice(): PhoneVoice {
     Speech.speak(utterance.text, {
       // Android reads the whole string as a language, so "de-DE" would find no voice.
       language: language(),
-      onStart: () => void (isEngineReady = true),
       onDone: onEnd,
       onStopped: onEnd,
       onError: onEnd,
@@ -88,6 +88,7 @@ export function createVoice(): PhoneVoice {
   async function isOver({ text, spokenAt = Infinity }: Utterance): Promise<boolean> {
     const ageMs = Date.now() - spokenAt;
     if (ageMs > STARTS_WITHIN_MS + text.length * MS_PER_CHARACTER) return true;
+    const isEngineReady = Date.now() - wokenAt >= LOADS_WITHIN_MS;
     return isEngineReady && ageMs >= TEND_EVERY_MS && !(await Speech.isSpeakingAsync());
   }
 
@@ -99,6 +100,9 @@ export function createVoice(): PhoneVoice {
       if ((await isOver(utterance)) && utterance === current) cutOff();
     });
   }
+
+  // Any question loads the engine, so that the first cue need not wait for it.
+  inTurn(Speech.isSpeakingAsync);
 
   return {
     say(text, isUrgent) {

@@ -8,7 +8,8 @@ export function addNetworkStateListener(listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
-export function setConnected(isConnected) {
+/** Android announces nothing when it lifts its block on an app that was in the background. */
+export function setConnected(isConnected, { isAnnounced = true } = {}) {
   state = { isConnected, isInternetReachable: isConnected };
-  listeners.forEach((listener) => listener(state));
+  if (isAnnounced) listeners.forEach((listener) => listener(state));
 }

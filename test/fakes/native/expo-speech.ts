@@ -5,8 +5,15 @@ import { speaker } from '../speaker';
 let queue = [];
 let timer;
 
+/** Android loads its engine at the first call of any kind. */
+function loadingMs() {
+  speaker.loadedAt ??= Date.now() + (Platform.OS === 'android' ? speaker.loadMs : 0);
+  return speaker.loadedAt - Date.now();
+}
+
 function begin() {
   if (queue.length === 0) return;
+  if (loadingMs() > 0) return void (timer = setTimeout(begin, loadingMs()));
   const { text, options } = queue[0];
   const { fault, mode, isSessionActive, isLockedAndSilenced } = speaker;
   const isSetUp = isSessionActive && mode.playsInSilentMode && mode.shouldPlayInBackground;
@@ -35,4 +42,4 @@ export async function stop() {
   stopped.forEach(({ options }) => options.onStopped?.());
 }
 
-export const isSpeakingAsync = async () => queue.length > 0;
+export const isSpeakingAsync = async () => loadingMs() <= 0 && queue.length > 0;
