@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 
 import { ScreenLifetime } from '@bootstrap/ScreenLifetime';
 import { RootNavigator } from '@navigation/RootNavigator';
+import { ScreenGuard } from '@navigation/ScreenGuard';
 import { UiProviders } from '@shared/components';
 
 export function App(): ReactElement {
   return (
     <ScreenLifetime>
       <UiProviders>
-        <RootNavigator />
+        <ScreenGuard>
+          <RootNavigator />
+        </ScreenGuard>
       </UiProviders>
     </ScreenLifetime>
   );

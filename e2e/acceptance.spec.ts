@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { moveBy } from '@core/geometry';
 
 import { expect, test, VADUZ } from './support/app';
+import { fillableStorage } from './support/storage';
 
 const gpx = (body) => ({
   name: 'ride.gpx',
@@ -109,18 +110,13 @@ test('6. leaving the route warns, then reroutes to the same destination', async 
 });
 
 test('11. with storage full, saving a route offers Retry and then saves it once', async ({ app, page }) => {
+  const setFull = await fillableStorage(page);
   await app.open();
   await app.importGpx(gpx(TRACK));
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    window.freeSpace = () => void (IDBObjectStore.prototype.put = put);
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
-    };
-  });
+  await setFull(true);
   await app.tap('Save');
   await expect(app.text('Could not save route')).toBeVisible();
-  await page.evaluate(() => window.freeSpace());
+  await setFull(false);
   await app.button('Retry').last().click();
   await expect(app.button('Saved')).toBeVisible();
   await app.tap('Back');

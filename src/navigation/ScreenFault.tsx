@@ -16,7 +16,7 @@ export function ScreenFault({ error, onRetry }: ScreenFaultProps): ReactElement 
   const handleLeave = (): void => {
     // The route on offer may be what cannot be drawn, and the Map would draw it too.
     clearOffer();
-    rootNavigation.resetRoot({ routes: [{ name: 'Tabs' }] });
+    if (rootNavigation.isReady()) rootNavigation.resetRoot({ routes: [{ name: 'Tabs' }] });
     onRetry();
   };
   return (

@@ -17,7 +17,7 @@ import { openingOf } from '../utils/camera.utils';
 
 const STORED = 'stored://';
 
-maplibre.setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+maplibre.setWorkerUrl('/maplibre/worker.js');
 // Keeps the worker alive between maps: it could not be loaded again without a connection.
 maplibre.prewarm();
 maplibre.addProtocol('stored', async ({ url }, { signal }) => ({
