@@ -41,6 +41,8 @@ export interface OfflinePack {
   /** The box after those. */
   underway?: Share & { atM: number };
   fontBytes: number;
+  /** What earlier downloads held when each was stopped by the limit. */
+  earlierBytes?: number;
 }
 
 export const emptyPack = (routeId: string, lengthM: number): OfflinePack => ({
@@ -67,7 +69,12 @@ export const reachOf = ({ boxes }: OfflinePack): number => boxes.at(-1)?.reachM 
 
 export const isActive = ({ status }: OfflinePack): boolean => status === 'queued' || status === 'downloading';
 
-export const isFull = (pack: OfflinePack): boolean => bytesOf(pack) >= OFFLINE_PACK.maxBytes;
+export const isFull = (pack: OfflinePack): boolean =>
+  bytesOf(pack) - (pack.earlierBytes ?? 0) >= OFFLINE_PACK.maxBytes;
+
+/** After the limit the rider may ask for more, which is a download with a limit of its own. */
+export const withRoom = (pack: OfflinePack): OfflinePack =>
+  isFull(pack) ? { ...pack, earlierBytes: bytesOf(pack) } : pack;
 
 export const stopped = (pack: OfflinePack, cause: StopCause): OfflinePack => ({
   ...pack,
@@ -104,5 +111,6 @@ export function withCounts(pack: OfflinePack, box: PlannedBox, counts: BoxCounts
 export function checkedAgainst(pack: OfflinePack, deviceTiles: number[]): OfflinePack {
   const firstLost = pack.boxes.findIndex((box, at) => (deviceTiles[at] ?? 0) < box.deviceTiles);
   if (firstLost < 0) return pack;
-  return stopped({ ...pack, boxes: pack.boxes.slice(0, firstLost), underway: undefined }, 'missing');
+  const kept = { ...pack, boxes: pack.boxes.slice(0, firstLost), underway: undefined };
+  return stopped({ ...kept, earlierBytes: Math.min(pack.earlierBytes ?? 0, bytesOf(kept)) }, 'missing');
 }

@@ -1,121 +1,15 @@
-import { tileAt } from '@core/geometry';
-import { finish } from '@core/job';
 import { bytesOf, reachOf } from '@core/offline';
-import { assembleRoute } from '@core/route';
-import { keyOfTile, killApp, resetWorld, templateOf, usedBytes, world } from '@test/fakes/offlineManager';
-import { through } from '@test/support/plane';
-
-const STYLE_URL = 'http://127.0.0.1:1/styles/liberty';
-const mockDisk = new Map();
-const mockFreeBytes = () => world.capacityBytes - (world.hidesFullDisk ? -1e9 : usedBytes());
-const mockConfig = { serviceUrls: { mapStyle: STYLE_URL }, usesLocalServices: false };
-
-jest.mock('@shared/config', () => mockConfig);
-jest.mock('@shared/components', () => ({}));
-jest.mock('../map/components/MapCanvas', () => ({}));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: async () => {},
-  deactivateKeepAwake: async () => {},
-}));
-jest.mock('../../shared/storage/keyValue', () => ({
-  keyValue: {
-    get: async (key) => mockDisk.get(key) ?? null,
-    getMany: async (keys) => keys.map((key) => mockDisk.get(key) ?? null),
-    set: async (key, value) => void mockDisk.set(key, value),
-    remove: async (keys) => keys.forEach((key) => mockDisk.delete(key)),
-    keys: async () => [...mockDisk.keys()],
-  },
-}));
-
-const routeOf = (id, corners) =>
-  finish(
-    assembleRoute({
-      ...{ id, createdAt: '2026-05-01T08:00:00.000Z', updatedAt: '2026-05-01T08:00:00.000Z' },
-      ...{ name: id, source: 'gpx', profile: 'trekking', points: through(corners, 500) },
-    }),
-  );
-
-const stage = routeOf('stage', [
-  [0, 0],
-  [35_000, 35_000],
-]);
-const crossing = routeOf('crossing', [
-  [0, 12_000],
-  [12_000, 0],
-]);
-
-/** Lets the fake clock run until the work is done. */
-async function settled(work) {
-  let isDone = false;
-  void work.finally(() => (isDone = true)).catch(() => {});
-  for (let tick = 0; tick < 2000 && !isDone; tick++) await jest.advanceTimersByTimeAsync(300);
-  expect(isDone).toBe(true);
-  return work;
-}
-
-/** A cold start: only the disk and the tile service are as before. */
-async function launchApp({ isOnline = true } = {}) {
-  killApp();
-  jest.clearAllTimers();
-  jest.resetModules();
-  jest.doMock('expo-file-system', () => ({
-    Paths: {
-      get availableDiskSpace() {
-        return mockFreeBytes();
-      },
-    },
-  }));
-  const keeper = require('./services/packKeeper.service');
-  const downloads = require('./services/packDownload.service');
-  const { packOf } = require('./store/packsStore');
-  const { statusText } = require('./utils/packText.utils');
-  const { savedRoutes } = require('@shared/storage');
-  const { useConnection } = require('@shared/network');
-  const { useTileAddress } = require('@features/map');
-  const save = (route) => savedRoutes.save({ ...route, isRefined: true }).then(() => true);
-  const app = {
-    ...keeper,
-    ...downloads,
-    packOf,
-    savedRoutes,
-    begin: (route) => downloads.startDownload(route, () => save(route)),
-    download: (route) => settled(app.begin(route)),
-    status: (route) => statusText(packOf(route.id), 'metric').replaceAll('\u00a0', ' '),
-    setOnline(isNow) {
-      world.isReachable = isNow;
-      useConnection.setState({ isOnline: isNow });
-    },
-    async runUntil(route, reachM) {
-      while (reachOf(packOf(route.id)) < reachM) await jest.advanceTimersByTimeAsync(100);
-    },
-    /** Whether the map, with the address that it draws from, finds every tile under the route. */
-    canDraw: (route) =>
-      route.points.every((point) =>
-        [10, 14].every((zoom) =>
-          world.files.has(keyOfTile(useTileAddress.getState().address.tileTemplate, tileAt(point, zoom))),
-        ),
-      ),
-  };
-  app.setOnline(isOnline);
-  await settled(keeper.launchOfflineMaps());
-  return app;
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  resetWorld();
-  mockDisk.clear();
-  Object.assign(world, { hidesFullDisk: false });
-  mockConfig.usesLocalServices = false;
-  const style = { glyphs: 'fonts', sources: { tiles: { type: 'vector', url: 'http://127.0.0.1:1/planet' } } };
-  global.fetch = jest.fn(async (url) => {
-    if (!world.isReachable) throw new TypeError('Network request failed');
-    const body = url === STYLE_URL ? style : { tiles: [templateOf(world.build)], maxzoom: 14 };
-    return { status: 200, text: async () => JSON.stringify(body) };
-  });
-});
-
-afterEach(() => jest.clearAllTimers());
+import { resetWorld, templateOf, usedBytes, world } from '@test/fakes/offlineManager';
+import {
+  config,
+  crossing,
+  launchApp,
+  records,
+  routeOf,
+  settled,
+  stage,
+  STYLE_URL,
+} from '@test/support/offlineApp';
 
 test('19a. three weeks and three tile addresses later, a cold start in flight mode has the map', async () => {
   let app = await launchApp();
@@ -242,6 +136,67 @@ test('a download stops at 200 MB, and the estimate for the next has learnt the s
   ).toBeLessThan(200_000);
 });
 
+test('Retry after the limit goes on from there, and stops again after another 200 MB', async () => {
+  world.tileBytes = 2_000_000;
+  const reached = [];
+  for (let app = await launchApp(); app.packOf(stage.id)?.status !== 'done' && reached.length < 9;) {
+    const before = usedBytes();
+    app = await launchApp();
+    await app.download(stage);
+    expect(usedBytes() - before).toBeLessThan(300e6);
+    reached.push(reachOf(app.packOf(stage.id)));
+  }
+  expect(reached.length).toBeGreaterThan(1);
+  expect(reached.at(-1)).toBeCloseTo(stage.distanceM, -1);
+  expect(new Set(world.requests).size).toBe(world.requests.length);
+});
+
+test('records that cannot be read for a while cost no download its tiles', async () => {
+  await (await launchApp()).download(stage);
+  world.build = 'week2';
+  records.isUnreadable = true;
+  const app = await launchApp();
+  records.isUnreadable = false;
+  await app.download(crossing);
+  expect([app.packOf(stage.id).status, app.canDraw(stage), app.canDraw(crossing)]).toEqual([
+    'done',
+    true,
+    true,
+  ]);
+});
+
+test('a damaged record costs neither the other downloads nor the map', async () => {
+  let app = await launchApp();
+  await settled(Promise.all([app.begin(stage), app.begin(crossing)]));
+  records.entries.set('v1/pack/stage', '{"routeId":"sta');
+  records.entries.set('v1/tileAddress', '{"styleU');
+  app = await launchApp();
+  await app.checkPack(crossing.id);
+  expect([app.packOf(stage.id), app.packOf(crossing.id).status, app.canDraw(crossing)]).toEqual([
+    undefined,
+    'done',
+    true,
+  ]);
+});
+
+test('18a. the service is not called from the background, nor again after each dead spot', async () => {
+  const app = await launchApp({ appState: 'background' });
+  expect(fetch).not.toHaveBeenCalled();
+  app.setAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+  world.build = 'week2';
+  [false, true].forEach(app.setOnline);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(app.address().tileTemplate).toBe(templateOf('week1'));
+});
+
+test('a first launch without a connection gets its map when the connection comes', async () => {
+  const app = await launchApp({ isOnline: false });
+  app.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(app.address().tileTemplate).toBe(templateOf('week1'));
+});
+
 test('19d. removing one of two overlapping packs and clearing the cache leaves the other whole', async () => {
   const app = await launchApp();
   await settled(Promise.all([app.begin(stage), app.begin(crossing)]));
@@ -286,7 +241,7 @@ test('a route that cannot be saved gets no pack', async () => {
 });
 
 test('on local services nothing is requested', async () => {
-  mockConfig.usesLocalServices = true;
+  config.usesLocalServices = true;
   await launchApp();
   await expect(require('@features/map').fetchTile({ z: 14, x: 1, y: 1 })).rejects.toThrow(
     'map.noTileService',

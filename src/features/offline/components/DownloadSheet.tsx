@@ -34,7 +34,7 @@ export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): 
   const isRunning = isActive(pack);
   const isFailed = pack.status === 'failed';
   const atM = isRunning ? progressOf(pack) : reachOf(pack);
-  const canGoOn = isFailed ? pack.cause !== 'limit' : !isRunning && !pack.hasStreetNames;
+  const canGoOn = isFailed || (!isRunning && !pack.hasStreetNames);
   const title = isFailed && isPaused(pack) ? t('offline.title.paused') : t(`offline.title.${pack.status}`);
 
   const handleRemove = (): void => {

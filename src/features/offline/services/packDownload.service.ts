@@ -14,15 +14,22 @@ import {
   stopped,
   tileBytesOf,
   tileCountOf,
+  withRoom,
 } from '@core/offline';
-import { adoptTileAddress, OPENMAPTILES_MAX_ZOOM, type TileAddress, useTileAddress } from '@features/map';
+import {
+  adoptTileAddress,
+  OPENMAPTILES_MAX_ZOOM,
+  recallTileAddress,
+  type TileAddress,
+  useTileAddress,
+} from '@features/map';
 import { useConnection } from '@shared/network';
 import { savedRoutes } from '@shared/storage';
 import { runInSlices } from '@shared/utils';
 
 import { downloadBox } from './boxDownload.service';
 import { packDriver } from './packDriver';
-import { allPacks, forgetPack, keepPack, packOf, showPack } from '../store/packsStore';
+import { allPacks, forgetPack, keepPack, loadPacks, packOf, showPack } from '../store/packsStore';
 import type { PrepareRoute } from '../types';
 
 const TYPICAL_TILE_BYTES = 40_000;
@@ -38,8 +45,22 @@ export function inTurn(work: () => Promise<void>): Promise<void> {
   return turn;
 }
 
+let isRecalled = false;
+
+/** Rejects while the records cannot be read, since taking that for "no downloads" would delete their tiles. */
+export async function recallDownloads(): Promise<void> {
+  if (isRecalled) return;
+  await recallTileAddress().catch((error: unknown) => {
+    const isDamaged = error instanceof Problem && error.code === 'problem.badReply';
+    if (!isDamaged) throw error;
+  });
+  await loadPacks();
+  isRecalled = true;
+}
+
 /** The address that stored tiles are filed under, which must not change while there are any. */
 export async function pinnedAddress(): Promise<TileAddress | null> {
+  await recallDownloads();
   const { address } = useTileAddress.getState();
   const users = allPacks().filter(
     (pack) => pack.tileTemplate === address?.tileTemplate && tileCountOf(pack) > 0,
@@ -74,8 +95,9 @@ export async function expectedPackSize(route: Route): Promise<PackEstimate> {
 
 function causeOf(error: unknown): StopCause {
   if (!useConnection.getState().isOnline) return 'connection';
-  if (error instanceof Problem) return error.code === 'problem.timeout' ? 'stalled' : 'service';
-  // Whatever is not the service's fault is a write that the device refused.
+  if (error instanceof Problem && !error.code.startsWith('storage.'))
+    return error.code === 'problem.timeout' ? 'stalled' : 'service';
+  // Whatever is not the service's fault is a read or write that the device refused.
   return 'storage';
 }
 
@@ -85,7 +107,7 @@ async function download(route: Route, queued: OfflinePack, signal: AbortSignal):
   const { tileTemplate } = address;
   const canGoOn = queued.tileTemplate === tileTemplate && followsPlan(queued, plan);
   if (!canGoOn) await packDriver.remove(route.id);
-  const begun = canGoOn ? await checkedOnDevice(queued) : emptyPack(route.id, plan.lengthM);
+  const begun = canGoOn ? withRoom(await checkedOnDevice(queued)) : emptyPack(route.id, plan.lengthM);
   const { hasStreetNames } = queued;
   let pack: OfflinePack = { ...begun, tileTemplate, hasStreetNames, status: 'downloading', cause: undefined };
   for (const box of plan.boxes.slice(pack.boxes.length)) {

@@ -1,12 +1,19 @@
 import { isActive } from '@core/offline';
-import { adoptTileAddress, recallTileAddress, useTileAddress } from '@features/map';
+import { adoptTileAddress, useTileAddress } from '@features/map';
 import { usesLocalServices } from '@shared/config';
+import { appInFront } from '@shared/lifecycle';
 import { useConnection } from '@shared/network';
 import { savedRoutes } from '@shared/storage';
 
-import { cancelDownload, checkedOnDevice, inTurn, pinnedAddress } from './packDownload.service';
+import {
+  cancelDownload,
+  checkedOnDevice,
+  inTurn,
+  pinnedAddress,
+  recallDownloads,
+} from './packDownload.service';
 import { packDriver } from './packDriver';
-import { allPacks, forgetPack, keepPack, loadPacks, packOf } from '../store/packsStore';
+import { allPacks, forgetPack, keepPack, packOf } from '../store/packsStore';
 
 const RETRY_ADDRESS_MS = 30_000;
 
@@ -45,24 +52,29 @@ async function sweep(): Promise<void> {
 
 let retry: ReturnType<typeof setTimeout> | undefined;
 
+const hasAddress = (): boolean => useTileAddress.getState().address !== null;
+
 /** Follows the service to its present address, unless downloads depend on the old one. */
-function refreshAddress(): void {
-  clearTimeout(retry);
-  inTurn(async () => {
-    if (useConnection.getState().isOnline && !(await pinnedAddress())) await adoptTileAddress();
+async function refreshAddress(): Promise<void> {
+  // The system also starts the app for a fix or a widget, which is no reason to call the service.
+  await appInFront();
+  await inTurn(async () => {
+    if (!(await pinnedAddress()) && useConnection.getState().isOnline) await adoptTileAddress();
   }).catch(() => {
     // The remembered address goes on working; only a map that has none needs another try.
-    if (!useTileAddress.getState().address) retry = setTimeout(refreshAddress, RETRY_ADDRESS_MS);
+    clearTimeout(retry);
+    if (!hasAddress()) retry = setTimeout(() => void refreshAddress(), RETRY_ADDRESS_MS);
   });
 }
 
 export async function launchOfflineMaps(): Promise<void> {
   if (usesLocalServices) return;
-  await inTurn(async () => {
-    await recallTileAddress();
-    await loadPacks();
+  const recalled = inTurn(recallDownloads);
+  void refreshAddress();
+  // A new address empties the map until its tiles arrive, so a map that has one keeps it through dead spots.
+  useConnection.subscribe(({ isOnline }, before) => {
+    if (isOnline && !before.isOnline && !hasAddress()) void refreshAddress();
   });
-  refreshAddress();
-  useConnection.subscribe(({ isOnline }, before) => isOnline && !before.isOnline && refreshAddress());
+  await recalled;
   await inTurn(sweep);
 }

@@ -32,10 +32,20 @@ export function forgetPack(routeId: string): Promise<void> {
   return keyValue.remove([KEY_PREFIX + routeId]);
 }
 
+/** A damaged record costs only its own download. */
+function packIn(text: string | null): OfflinePack | null {
+  try {
+    const pack = JSON.parse(text ?? '') as OfflinePack;
+    return Array.isArray(pack.boxes) ? pack : null;
+  } catch {
+    return null;
+  }
+}
+
 export async function loadPacks(): Promise<void> {
   const keys = (await keyValue.keys()).filter((key) => key.startsWith(KEY_PREFIX));
   for (const text of await keyValue.getMany(keys)) {
-    const pack = text === null ? null : (JSON.parse(text) as OfflinePack);
+    const pack = packIn(text);
     if (pack && !packOf(pack.routeId)) showPack(isActive(pack) ? stopped(pack, 'interrupted') : pack);
   }
 }
