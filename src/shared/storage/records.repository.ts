@@ -21,6 +21,8 @@ export interface Records<Item, Summary> {
   open(id: string): Promise<Item>;
   /** Adds the item, or replaces the one with its id. If it fails, what was stored before stays. */
   save(item: Item): Promise<Summary>;
+  /** Replaces a record with what is made of its summary. One that is not stored by its turn stays absent. */
+  revise(id: string, revised: (stored: Summary) => Item): Promise<Summary | null>;
   /** Changes fields of the summary without touching the geometry. */
   amend(id: string, change: Partial<Omit<Summary, 'id'>>): Promise<Summary>;
   remove(id: string): Promise<void>;
@@ -183,6 +185,11 @@ export function createRecordsIn<Item extends Summary, Summary extends { id: stri
     list: () => inTurn(list),
     open: (id) => inTurn(() => open(id)),
     save: (item) => writeInTurn(() => save(item)),
+    revise: (id, revised) =>
+      writeInTurn(async () => {
+        const entry = parseEntry(await keyValue.get(indexPrefix + id).catch(failedRead));
+        return entry ? save(revised(entry.summary)) : null;
+      }),
     amend: (id, change) =>
       writeInTurn(async () => {
         const entry = await readEntry(id);

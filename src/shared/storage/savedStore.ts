@@ -60,6 +60,7 @@ function watched<Item, Summary extends { id: string }>(
       list,
       open: records.open,
       save: (item) => records.save(item).then(show),
+      revise: (id, revised) => records.revise(id, revised).then((summary) => summary && show(summary)),
       amend: (id, change) => records.amend(id, change).then(show),
       remove: (id) => records.remove(id).then(() => replace(id, [])),
     },

@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import type { Ride } from '@core/model';
+import { useLoad } from '@shared/hooks';
 import { savedRides } from '@shared/storage';
 
 interface StoredRide {
@@ -11,13 +12,6 @@ interface StoredRide {
 }
 
 export function useStoredRide(id: string): StoredRide {
-  const [outcome, setOutcome] = useState<{ id?: string; ride?: Ride; error?: unknown }>({});
-  const load = useCallback(() => {
-    savedRides.open(id).then(
-      (ride) => setOutcome({ id, ride }),
-      (error: unknown) => setOutcome({ id, error }),
-    );
-  }, [id]);
-  useEffect(load, [load]);
-  return { ...(outcome.id === id ? outcome : {}), retry: load };
+  const { value, error, reload } = useLoad(useCallback(() => savedRides.open(id), [id]));
+  return { ride: value, error, retry: reload };
 }

@@ -4,8 +4,10 @@ import { byZoom, ROUND, type Slot, slotId } from './baseMap.style';
 import type { AppLayer, Expression } from '../types';
 
 // None of these layers draws text: a source whose letters cannot be loaded is not drawn at all.
+// Their filters only compare, because iOS turns them into predicates.
 
 const kindIs = (kind: string): Expression => ['==', ['get', 'kind'], kind];
+const shapeIs = (shape: string): Expression => ['==', ['geometry-type'], shape];
 const EVERYTHING: Expression = ['has', 'kind'];
 
 const stroke = (
@@ -32,7 +34,7 @@ export const backdropLayers = (colors: MapColors): AppLayer[] => [
     id: 'backdrop-lake',
     type: 'fill',
     beforeId: slotId('backdrop'),
-    filter: ['match', ['geometry-type'], ['Polygon', 'MultiPolygon'], kindIs('water'), false],
+    filter: ['all', kindIs('water'), ['any', shapeIs('Polygon'), shapeIs('MultiPolygon')]] as Expression,
     paint: { 'fill-color': colors.water },
   },
   stroke('backdrop-water', 'backdrop', colors.water, byZoom(10, 0.6, 18, 5), kindIs('water')),

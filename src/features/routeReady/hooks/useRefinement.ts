@@ -11,13 +11,6 @@ import { refineQuietly } from '../services/refine.service';
 export function useRefinement(route: Route): void {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const refine = useEffectEvent((signal: AbortSignal) => {
-    if (!route.isRefined && canRefineUnasked(route)) void refineQuietly(route, signal);
-  });
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const leaving = new AbortController();
-    refine(leaving.signal);
-    return () => leaving.abort();
-  }, [route.id, isFocused, isOnline]);
+  const refine = useEffectEvent(() => (canRefineUnasked(route) ? refineQuietly(route) : undefined));
+  useEffect(() => (isFocused ? refine() : undefined), [route.id, isFocused, isOnline]);
 }

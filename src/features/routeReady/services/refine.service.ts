@@ -1,27 +1,40 @@
 import type { Route } from '@core/model';
-import { saveRouteOrTell } from '@features/library';
-import { updateOffered } from '@features/routing';
+import { isKept, saveRouteOrTell, showCues, storeCues } from '@features/library';
 import { port } from '@shared/ports';
-import { savedRoutes, useSavedRoutes } from '@shared/storage';
 import { refineRoute } from '@shared/streets';
 
-/** Gives the route on offer its street names and junctions. Rejects only when it is aborted. */
-async function refineOffered(route: Route, signal: AbortSignal): Promise<Route> {
+const running = new Map<string, AbortController>();
+
+const namedCount = ({ instructions }: Route): number => instructions.filter(({ street }) => street).length;
+
+/** Gives a route its street names and junctions, on offer and in the Library. */
+async function refine(route: Route, signal: AbortSignal): Promise<void> {
+  if (route.isRefined) return;
   const refined = await refineRoute(route, port('tiles'), { signal });
-  updateOffered(refined);
-  return refined;
+  showCues(refined);
+  if (refined.isRefined || namedCount(refined) > namedCount(route)) await storeCues(refined);
 }
 
-/** Nothing is lost if this is cut short: the route is refined when it is next opened. */
-export async function refineQuietly(route: Route, signal: AbortSignal): Promise<void> {
-  try {
-    const refined = await refineOffered(route, signal);
-    const isSaved = useSavedRoutes.getState().summaries.some(({ id }) => id === route.id);
-    if (isSaved && refined.isRefined) await savedRoutes.save(refined);
-  } catch {
-    // The saved copy stays whole, and the rider asked for nothing.
-  }
+/** If this fails, the stored route stays whole and is refined when it is next opened. */
+const leaveForNextTime = (): void => {};
+
+/** Returns the function to call on leaving the route. It lets a saved one finish, to have its names offline. */
+export function refineQuietly(route: Route): () => void {
+  const { id } = route;
+  const run = new AbortController();
+  running.get(id)?.abort();
+  running.set(id, run);
+  void refine(route, run.signal)
+    .catch(leaveForNextTime)
+    .finally(() => running.get(id) === run && running.delete(id));
+  return () => {
+    if (!isKept(id)) run.abort();
+  };
 }
 
-export const prepareForOffline = async (route: Route, signal: AbortSignal): Promise<boolean> =>
-  refineOffered(route, signal).then(saveRouteOrTell, () => false);
+/** Saves first, so that the route is kept however long its tiles take. */
+export async function prepareForOffline(route: Route, signal: AbortSignal): Promise<boolean> {
+  if (!(await saveRouteOrTell(route))) return false;
+  await refine(route, signal).catch(leaveForNextTime);
+  return !signal.aborted;
+}
