@@ -11,7 +11,10 @@ const SURELY_WITHIN_M = 18;
 /** Near the end of the line and near its last point, so that passing the destination earlier is no arrival. */
 export function isArrival({ line, homeFromM }: Guide, before: Place, place: Place, motion: Motion): boolean {
   const leftM = line.lengthM - place.progressM;
-  const stepM = motion.speedMps * motion.intervalS;
+  // Round a corner the speed from sparse positions reads low, which the way along the line does not.
+  const stepM =
+    Math.max(motion.speedMps, Math.min(place.guesses[0]?.speedMps ?? 0, 2 * motion.speedMps)) *
+    motion.intervalS;
   if (!motion.previous || !hasJoined(place) || place.progressM < homeFromM - stepM) return false;
   const { fix, previous, isStanding } = motion;
   const end = line.points[line.points.length - 1];

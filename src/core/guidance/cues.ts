@@ -1,6 +1,6 @@
 import { climbAhead } from '@core/elevation';
 import { distanceBetween } from '@core/geometry';
-import { type Climb, CUES, type Instruction, type LatLon, type Route } from '@core/model';
+import { ARRIVAL, type Climb, CUES, type Instruction, type LatLon, type Route } from '@core/model';
 
 import { firstBeyond, gapNear, type Guide } from './guide';
 import type { Motion } from './motion';
@@ -62,14 +62,26 @@ function triggersOf(distancesM: readonly number[], { speedMps, intervalS }: Moti
     .map((distanceM) => Math.max(leastM, distanceM + leadM));
 }
 
-function chainFrom(instructions: Instruction[], first: number, apartM: number, most: number): Instruction[] {
+/** Turns before `hurryToM` are let in however many there are, since no fix will come in time for another cue. */
+function chainFrom(
+  instructions: Instruction[],
+  first: number,
+  apartM: number,
+  most: number,
+  hurryToM: number,
+): Instruction[] {
   let end = first + 1;
   for (; end < instructions.length; end++) {
-    const limitM = end - first < most ? apartM : end - first <= most ? INSEPARABLE_M : 0;
-    if (placeOf(instructions[end]) - placeOf(instructions[end - 1]) >= limitM) break;
+    const atM = placeOf(instructions[end]);
+    const limitM = end - first < most || atM < hurryToM ? apartM : end - first <= most ? INSEPARABLE_M : 0;
+    if (atM - placeOf(instructions[end - 1]) >= limitM) break;
   }
   return instructions.slice(first, end);
 }
+
+/** A cue that is on time says the rider's own round figure. */
+const spokenFigure = (inM: number, distancesM: readonly number[]): number =>
+  distancesM.find((distanceM) => Math.abs(inM - distanceM) <= Math.max(7, distanceM / 20)) ?? inM;
 
 export function cueFor(
   guide: Guide,
@@ -81,13 +93,15 @@ export function cueFor(
   const { route } = guide;
   const memory = { ...before, reachedM: Math.max(before.reachedM, progressM) };
   let first = nextIndexOf(route, memory);
-  const isMissed = (turn: Instruction): boolean =>
-    turn.type !== 'arrive' && placeOf(turn) > memory.namedUpToM && placeOf(turn) - progressM < TOO_LATE_M;
-  while (isMissed(route.instructions[first])) first++;
+  const isOver = (turn: Instruction, after: Instruction | undefined): boolean =>
+    after !== undefined &&
+    (placeOf(turn) > memory.namedUpToM
+      ? placeOf(turn) - progressM < TOO_LATE_M
+      : placeOf(turn) <= progressM && placeOf(after) - placeOf(turn) < 2 * INSEPARABLE_M);
+  while (isOver(route.instructions[first], route.instructions[first + 1])) first++;
   const next = route.instructions[first];
   const inM = placeOf(next) - progressM;
-  if (next.type === 'arrive' || inM < TOO_LATE_M) return [memory, null];
-
+  if (inM <= 0) return [memory, null];
   if ((gapNear(guide, progressM)?.atM ?? Infinity) < placeOf(next))
     return [{ ...memory, isCatchingUp: true }, null];
 
@@ -96,6 +110,13 @@ export function cueFor(
   const isLast = reached === triggersM.length;
   // A first fix may be an old one, so it waits for the second unless the turn is upon the rider.
   if (!motion.previous && !isLast) return [memory, null];
+  if (next.type === 'arrive') {
+    // One cue is enough here, since the arrival is announced too.
+    const isDue = inM <= triggersM[Math.max(0, triggersM.length - 2)] && inM > 2 * ARRIVAL.withinM;
+    if (!isDue || placeOf(next) <= memory.namedUpToM) return [memory, null];
+    memory.namedUpToM = placeOf(next);
+    return [memory, { turns: [next], inM: spokenFigure(inM, distancesM), isLast }];
+  }
   const isNewTurn = placeOf(next) !== memory.turnAtM;
   const isCatchUpWorthIt = isLast || inM - triggersM[reached] > REACTION_S * motion.speedMps;
   const isDue = isNewTurn
@@ -108,16 +129,16 @@ export function cueFor(
   });
 
   const apartM = Math.max(CUES.togetherUnderM, motion.speedMps * (motion.intervalS + REACTION_S));
-  const turns = chainFrom(route.instructions, first, apartM, isLast ? MOST_TURNS_IN_A_CUE : 2);
+  const hurryToM = progressM + motion.speedMps * (motion.intervalS + 1);
+  const turns = chainFrom(route.instructions, first, apartM, isLast ? MOST_TURNS_IN_A_CUE : 2, hurryToM);
   if (placeOf(next) <= memory.namedUpToM) {
     // In a long run of close turns, those that the last cue had no room for.
     const unnamed = turns.find((turn) => placeOf(turn) > memory.namedUpToM && turn.type !== 'arrive');
-    if (!unnamed || placeOf(unnamed) - progressM > 0.8 * apartM) return [memory, null];
+    if (!unnamed || placeOf(unnamed) - progressM > Math.max(0.8 * apartM, hurryToM - progressM))
+      return [memory, null];
   } else if (!isDue) return [memory, null];
   if (isLast) memory.namedUpToM = placeOf(turns[turns.length - 1]);
-  // A cue that is on time says the rider's own round figure.
-  const setM = distancesM.find((distanceM) => Math.abs(inM - distanceM) <= Math.max(7, distanceM / 20));
-  return [memory, { turns, inM: setM ?? inM, isLast }];
+  return [memory, { turns, inM: spokenFigure(inM, distancesM), isLast }];
 }
 
 /** Keeps count for the next turn when new instructions have moved it a little. */

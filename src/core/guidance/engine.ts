@@ -4,6 +4,7 @@ import { ARRIVAL, type Fix, type Instruction, type Route } from '@core/model';
 
 import { isArrival } from './arrival';
 import { climbToAnnounce, cueFor, cuesForRevised, cuesFrom } from './cues';
+import { guessAt } from './guess';
 import type {
   GuidanceEffect,
   GuidanceEvent,
@@ -36,8 +37,15 @@ const FRESH: GuidanceMemory = {
   arrivedT: null,
 };
 
-export const startGuidance = (route: Route, memory = FRESH): GuidanceState => ({
+/** A ride that is taken up again keeps its places, but not how they were moving. */
+export const startGuidance = (route: Route, { place, odometer, ...memory } = FRESH): GuidanceState => ({
   ...memory,
+  place: {
+    ...place,
+    noise: 0,
+    guesses: place.guesses.map(({ alongM, cost }) => ({ ...guessAt(alongM), cost })),
+  },
+  odometer: { ...odometer, lineM: null },
   guide: finish(guideOf(route)),
   motion: null,
   isSignalLost: false,
@@ -101,24 +109,26 @@ function cue(
   const [cues, due] = cueFor(state.guide, state.cues, progressM, motion, distancesM);
   const climb = due || !motion.previous ? null : climbToAnnounce(route, cues, progressM);
   state.cues = climb ? { ...cues, announcedTop: route.points[climb.climb.endIdx] } : cues;
-  if (due) effects.push({ type: 'cue', ...due });
+  if (due?.turns[0].type === 'arrive') effects.push({ type: 'nearDestination', inM: due.inM });
+  else if (due) effects.push({ type: 'cue', ...due });
   if (climb) effects.push({ type: 'climb', ...climb });
 }
 
 const bearingAhead = ({ line }: Guide, atM: number): number =>
   bearingBetween(pointAt(line, atM), pointAt(line, atM + TURN_ROUND.lookAheadM));
 
+/** Gives the distance ridden along the line since the last fix, or null if the rider did not follow it. */
 function follow(
   state: GuidanceState,
   motion: Motion,
   distancesM: readonly number[],
   effects: GuidanceEffect[],
-): void {
+): number | null {
   const { guide, place: before } = state;
   const [place, hasLeapt] = locate(guide, before, motion);
   if (state.arrivedT !== null) {
     if (!place.isOff && place.progressM >= before.progressM) state.place = { ...place, isWrongWay: false };
-    return;
+    return null;
   }
   state.place = place;
   if (isArrival(guide, before, place, motion)) {
@@ -126,10 +136,10 @@ function follow(
     state.arrivedT = motion.fix.t;
     state.stopsDone = guide.stops.length;
     effects.push({ type: 'arrive' });
-    return;
+    return null;
   }
   warn(state, before, motion, effects);
-  if (place.seen?.t !== motion.fix.t) return;
+  if (place.seen?.t !== motion.fix.t) return null;
   tickOffStops(state, before, hasLeapt, effects);
 
   const seconds = motion.fix.t - (before.seen ?? motion.fix).t;
@@ -141,6 +151,7 @@ function follow(
   if (isBack || before.isOff) state.cues = cuesFrom(place.progressM, state.cues.announcedTop);
   else if (hasLeapt || isOutage) state.cues = { ...state.cues, isCatchingUp: true };
   if (!place.isWrongWay) cue(state, motion, distancesM, effects);
+  return hasLeapt || before.seen?.t !== state.odometer.fix?.t ? null : place.progressM - before.progressM;
 }
 
 function end(before: GuidanceState, effects: GuidanceEffect[] = []): GuidanceStep {
@@ -169,9 +180,10 @@ function takeFix(before: GuidanceState, fix: Fix, distancesM: readonly number[])
   };
   if (motion.fix !== fix || state.isPaused) return [state, []];
 
-  const [odometer, effects] = record(state.odometer, motion);
+  const effects: GuidanceEffect[] = [];
+  const [odometer, points] = record(state.odometer, motion, follow(state, motion, distancesM, effects));
   state.odometer = odometer;
-  follow(state, motion, distancesM, effects);
+  effects.push(...points);
   return hasRested(state, motion.stillSinceT, fix.t) ? end(state, effects) : [state, effects];
 }
 

@@ -43,6 +43,7 @@ export type GuidanceEffect =
   | { type: 'offRoute'; wayBack: WayBack; cause: 'left' | 'away' | 'gap' }
   | { type: 'backOnRoute' | 'wrongWay' | 'arrive' | 'finished' }
   | { type: 'stopReached' | 'stopSkipped'; stop: RoutePoint }
+  | { type: 'nearDestination'; inM: number }
   | { type: 'climb'; climb: Climb; inM: number }
   | { type: 'track'; point: TrackPoint; isAfterGap: boolean };
 

@@ -31,7 +31,7 @@ function homeFrom({ points, alongM, lengthM }: Line): number {
     lengthM - alongM[index] < LONGEST_TANGLE_M && distanceBetween(points[index], end) <= ARRIVAL.withinM;
   let first = points.length - 1;
   while (first > 0 && isHome(first - 1)) first--;
-  return Math.min(alongM[first], lengthM - ARRIVAL.withinM);
+  return alongM[first] - (ARRIVAL.withinM - distanceBetween(points[first], end));
 }
 
 export function* guideOf(route: Route): Job<Guide> {

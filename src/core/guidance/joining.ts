@@ -9,6 +9,7 @@ import type { Lead, Place } from './place';
 
 /** Nobody sets out to ride only this much of a loop. */
 const LOOP_TAIL_M = 200;
+const SETTING_OUT = { withinM: 1500, share: 0.05 } as const;
 const EARLIER_PASS_BONUS_M = 15;
 const AGAINST_COURSE_M = 20;
 const NEARBY_M = 100;
@@ -40,10 +41,13 @@ export function firstPass(guide: Guide, motion: Motion, reachM: number): number 
 export function oppositePass(guide: Guide, place: Place, motion: Motion): number | undefined {
   const { progressM, isTentative, hasTurnedEarly } = place;
   const courseDeg = bearingAt(guide.line, progressM) + 180;
+  const { lengthM } = guide.line;
+  // A rider who turns back just after setting out has forgotten something, and has not ridden the loop.
+  const tailM = isTentative ? 0 : Math.min(SETTING_OUT.withinM, SETTING_OUT.share * lengthM);
   return passesNear(guide.line, motion.fix, OFF_ROUTE.backWithinM)
     .map(({ alongM }) => alongM)
     .filter((alongM) => alongM > progressM || isTentative || hasTurnedEarly)
-    .filter((alongM) => alongM < guide.line.lengthM - NEARBY_M)
+    .filter((alongM) => alongM < lengthM - Math.max(NEARBY_M, progressM < tailM ? 2 * tailM : 0))
     .filter((alongM) => agreementAt(guide.line, alongM, courseDeg) > 0.5)
     .sort((a, b) => Math.abs(a - progressM) - Math.abs(b - progressM))[0];
 }

@@ -1,15 +1,17 @@
 import { distanceBetween } from '@core/geometry';
 import { OFF_ROUTE } from '@core/model';
 
+import type { Guess } from './guess';
 import { gapNear, type Guide } from './guide';
 import { firstPass, isLeavingOutStop, leadsNear, oppositePass, regainedPass } from './joining';
-import { agreementAt, followGuesses, type Guess, likeliest, type Sighting } from './matcher';
+import { followGuesses, likeliest, type Sighting } from './matcher';
 import { accuracyOf, isWeak, type Motion } from './motion';
 import { hasJoined, type Place, placeAt } from './place';
 
 /** Wider than the off-route limit, so that one stray fix does not end the right guess. */
 const GUESS_REACH_M = 60;
 const WRONG_WAY = { afterM: 65, tentativeAfterM: 30, endsAfterM: 30 } as const;
+const NOISE = { mostM: 25, scatterWeight: 1.2, offsetWeight: 0.2, rate: 0.12 } as const;
 const TENTATIVE_FOR_M = 100;
 const LEAP_M = 40;
 /** A first fix this near the start is at the start, so that noise does not hide a turn in the first metres. */
@@ -24,8 +26,8 @@ export type Located = [place: Place, hasLeapt: boolean];
 
 function sightingOf(
   guide: Guide,
-  { seen, progressM }: Place,
-  { fix, speedMps, measuredCourseDeg }: Motion,
+  { seen, progressM, noise }: Place,
+  { fix, speedMps, measuredSpeedMps, measuredCourseDeg }: Motion,
 ): Sighting {
   const directM = distanceBetween(seen ?? fix, fix);
   // The way across a gap is no part of the line.
@@ -34,8 +36,17 @@ function sightingOf(
     ? Math.max(0, gap.atM - progressM) + distanceBetween(guide.line.points[gap.index], fix)
     : Infinity;
   const movedM = Math.min(directM, overGapM);
-  const rolledM = Math.min(speedMps * Math.max(0, fix.t - (seen ?? fix).t), WINDING_M + 2 * movedM);
-  return { position: fix, courseDeg: measuredCourseDeg, movedM, rolledM };
+  const seconds = Math.max(0, fix.t - (seen ?? fix).t);
+  const rolledM = Math.min(speedMps * seconds, WINDING_M + 2 * movedM);
+  return {
+    position: fix,
+    seconds,
+    noise,
+    speedMps: measuredSpeedMps,
+    courseDeg: measuredCourseDeg,
+    movedM,
+    rolledM,
+  };
 }
 
 function join(guide: Guide, before: Place, motion: Motion): Located | undefined {
@@ -47,27 +58,20 @@ function join(guide: Guide, before: Place, motion: Motion): Located | undefined 
   return [{ ...placeAt(before, atM, motion.fix), isTentative: alongM > TENTATIVE_FOR_M }, true];
 }
 
-/** A measured speed says better how far the rider came than two noisy positions do. */
-function steadied({ line }: Guide, before: Place, motion: Motion, alongM: number, rolledM: number): number {
-  if (motion.measuredSpeedMps === undefined || rolledM > LEAP_M / 2) return alongM;
-  const isBackwards = agreementAt(line, alongM, motion.measuredCourseDeg) < -0.7;
-  const surpriseM = alongM - (before.progressM + (isBackwards ? -rolledM : rolledM));
-  const steadiedM = Math.abs(surpriseM) < LEAP_M / 2 ? alongM - surpriseM / 2 : alongM;
-  return Math.max(0, Math.min(line.lengthM, steadiedM));
+/** Scatter from fix to fix is noise. A steady offset may be a path beside the line, and counts for less. */
+function noiseAfter({ noise, guesses }: Place, { offM }: Guess): number {
+  const [nowM, beforeM] = [offM, guesses[0].offM].map((metres) => Math.min(NOISE.mostM, metres));
+  const sample = NOISE.scatterWeight * (nowM - beforeM) ** 2 + NOISE.offsetWeight * nowM ** 2;
+  return noise + NOISE.rate * (sample - noise);
 }
 
 function advance(guide: Guide, before: Place, motion: Motion, guesses: Guess[], sighting: Sighting): Located {
   const { t, lat, lon } = motion.fix;
-  const progressM = steadied(
-    guide,
-    before,
-    motion,
-    likeliest(guesses, before.progressM + sighting.rolledM),
-    sighting.rolledM,
-  );
+  const progressM = likeliest(guesses, before.progressM + sighting.rolledM);
   const hasLeapt =
     Math.abs(progressM - before.progressM) > Math.max(sighting.movedM, sighting.rolledM) + LEAP_M;
   const place = { ...before, progressM, guesses, seen: { t, lat, lon }, strayM: 0, strikes: null, leads: [] };
+  place.noise = noiseAfter(before, guesses[0]);
   place.isTentative &&= Math.abs(progressM - place.joinedAtM) < TENTATIVE_FOR_M;
   if (hasLeapt) return [{ ...place, extremeM: progressM, isWrongWay: false }, true];
 

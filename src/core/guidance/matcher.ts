@@ -1,33 +1,51 @@
-import { bearingAt, type Line, projectOnSegments, RADIANS_PER_DEG } from '@core/geometry';
+import {
+  bearingAt,
+  distanceBetween,
+  type Line,
+  pointAt,
+  projectOnSegments,
+  RADIANS_PER_DEG,
+} from '@core/geometry';
 import type { LatLon } from '@core/model';
 
+import { carryOn, correctTo, type Guess, guessAt, isSettled, OUTAGE_FROM_S, surpriseAt } from './guess';
+import { STILL_MPS } from './motion';
+
 const WINDOW_M = 300;
+const SAME_PLACE_M = 25;
 const MOST_GUESSES = 5;
 /** A guess that costs this much more than the best is given up. */
 const HOPELESS = 25;
+/** The share of its recent distance from the line that a guess may put down to drift, and how fast that is learnt. */
+const DRIFT = { share: 0.6, rate: 0.4, mostM: 20 } as const;
+const BACKWARDS_UNDER = -0.7;
 const COST = {
-  /** Earned for each metre forwards and paid for each one back, so that noise cancels out. */
-  perMetreRidden: 0.1,
+  /** Riders seldom turn back, so each metre forwards earns a little and each one back costs more. */
+  perMetreForwards: -0.1,
+  perMetreBack: 0.3,
   /** For each metre that the rider could have ridden on a winding road, but was not seen to. */
   perMetreUnseen: 0.01,
   perMetreLeapt: 0.12,
+  /** For giving up a guess's speed, and for each metre by which that missed the rider. */
+  freshStart: 5,
+  perMetreMissed: 0.05,
+  /** For taking a fix for an outlier. */
+  outlier: 7,
   againstCourse: 0.8,
-  offScaleM: 14,
+  offScaleM: 12,
   /** For showing a guess far from the one shown so far. */
   perMetreOfChange: 0.05,
   mostForChange: 2,
 } as const;
 
-/** One place where the rider may be, and the cost of the likeliest ride that ends there. */
-export interface Guess {
-  alongM: number;
-  offM: number;
-  cost: number;
-}
-
 /** What has happened since the guesses were made. */
 export interface Sighting {
   position: LatLon;
+  seconds: number;
+  /** The variance of the receiver's noise. */
+  noise: number;
+  /** As measured. */
+  speedMps?: number;
   courseDeg?: number;
   /** In a straight line. */
   movedM: number;
@@ -89,13 +107,60 @@ function feetOn(
   return feet;
 }
 
+/** The cost of a step by the distance covered alone, for where a guess's own speed does not explain it. */
 function costOfStep(stepM: number, { movedM, rolledM }: Sighting): number {
-  const seenM = Math.max(-movedM, Math.min(movedM, stepM));
-  const unseenM = Math.abs(stepM - seenM);
+  const unseenM = Math.max(0, Math.abs(stepM) - movedM);
   const allowedM = Math.min(unseenM, stepM > 0 ? Math.max(5, rolledM - movedM) : 5);
-  return (
-    -seenM * COST.perMetreRidden + allowedM * COST.perMetreUnseen + (unseenM - allowedM) * COST.perMetreLeapt
-  );
+  return allowedM * COST.perMetreUnseen + (unseenM - allowedM) * COST.perMetreLeapt;
+}
+
+/** The measured speed along the line. Without a course it has no direction, unless the rider hardly moves. */
+function measuredAt({ speedMps, courseDeg }: Sighting, agreement: number): number | undefined {
+  if (speedMps === undefined) return undefined;
+  if (courseDeg === undefined) return speedMps < STILL_MPS ? 0 : undefined;
+  return agreement < BACKWARDS_UNDER ? -speedMps : speedMps;
+}
+
+/** A guess moved to a foot, by riding on or by a fresh start there, whichever costs less. */
+function moveTo(guess: Guess, { alongM, offM, agreement }: Foot, sighting: Sighting): Guess {
+  const { seconds, noise, movedM, rolledM, courseDeg } = sighting;
+  const stepM = alongM - guess.alongM;
+  let moved = guessAt(alongM, seconds > OUTAGE_FROM_S ? 0 : Math.sign(stepM) * Math.abs(guess.speedMps));
+  let cost = costOfStep(stepM, sighting);
+  let riddenM = Math.max(-movedM, Math.min(movedM, stepM));
+  if (seconds <= OUTAGE_FROM_S) {
+    const expected = carryOn(guess, seconds, measuredAt(sighting, agreement));
+    const surprise = surpriseAt(expected, alongM, noise);
+    // A guess that has begun to run backwards has most likely missed a hairpin, and holds on to nothing.
+    const hasMissedBend = guess.speedMps < -STILL_MPS && stepM > SAME_PLACE_M;
+    if (!hasMissedBend) cost += COST.freshStart + COST.perMetreMissed * Math.abs(alongM - expected.alongM);
+    if (surprise < cost) [moved, cost] = [correctTo(expected, alongM, noise), surprise];
+    riddenM = Math.max(-rolledM, Math.min(rolledM, moved.speedMps * seconds));
+  }
+  // Fixes taken on the spot share one error, so they count for little.
+  const weight = Math.max(0.1, Math.min(3, rolledM / 5));
+  const misfit =
+    (Math.max(0, offM - DRIFT.share * guess.driftM) / COST.offScaleM) ** 2 +
+    (courseDeg === undefined ? 0 : COST.againstCourse * (1 - agreement));
+  moved.offM = offM;
+  moved.driftM = guess.driftM + DRIFT.rate * (Math.min(offM, DRIFT.mostM) - guess.driftM);
+  // A fix that lies right on the line, as on the rider's own recording, is worth a little more.
+  moved.cost =
+    guess.cost +
+    cost +
+    Math.abs(riddenM) * (riddenM > 0 ? COST.perMetreForwards : COST.perMetreBack) +
+    weight * misfit +
+    Math.min(offM, 1) / 2;
+  return moved;
+}
+
+/** Keeps the best guess alive through one fix that fits it nowhere. */
+function coast(line: Line, best: Guess, others: Guess[], sighting: Sighting): Guess[] {
+  if (!isSettled(best) || sighting.seconds > OUTAGE_FROM_S) return [];
+  const { alongM, speedMps } = carryOn(best, sighting.seconds);
+  if (others.some((other) => Math.abs(other.alongM - alongM) < SAME_PLACE_M)) return [];
+  const offM = distanceBetween(pointAt(line, alongM), sighting.position);
+  return [{ ...guessAt(alongM, speedMps), offM, driftM: best.driftM, cost: COST.outlier }];
 }
 
 /**
@@ -103,25 +168,21 @@ function costOfStep(stepM: number, { movedM, rolledM }: Sighting): number {
  * several lets the next fixes settle what one cannot: which side of a U-turn or a hairpin the rider is on.
  */
 export function followGuesses(line: Line, guesses: Guess[], sighting: Sighting, reachM: number): Guess[] {
-  const { movedM, rolledM, courseDeg } = sighting;
+  const { movedM, rolledM } = sighting;
   const lastM = guesses[0].alongM;
   const toM = lastM + WINDOW_M + Math.max(2 * movedM, rolledM);
-  const feet = feetOn(line, sighting, Math.max(0, lastM - WINDOW_M - movedM), toM, reachM);
-  // Fixes taken on the spot share one error, so they count for little.
-  const weight = Math.max(0.1, Math.min(3, rolledM / 5));
-  const next = feet.map(({ alongM, offM, agreement }): Guess => {
-    let cost = Infinity;
-    for (const guess of guesses)
-      cost = Math.min(cost, guess.cost + costOfStep(alongM - guess.alongM, sighting));
-    const misfit =
-      (offM / COST.offScaleM) ** 2 + (courseDeg === undefined ? 0 : COST.againstCourse * (1 - agreement));
-    // A fix that lies right on the line, as on the rider's own recording, is worth a little more.
-    return { alongM, offM, cost: cost + weight * misfit + Math.min(offM, 1) / 2 };
-  });
+  const next = feetOn(line, sighting, Math.max(0, lastM - WINDOW_M - movedM), toM, reachM).map((foot) =>
+    guesses.map((guess) => moveTo(guess, foot, sighting)).reduce((a, b) => (b.cost < a.cost ? b : a)),
+  );
+  if (next.length === 0) return next;
+  next.push(...coast(line, guesses[0], next, sighting));
   next.sort((a, b) => a.cost - b.cost || a.alongM - b.alongM);
-  const bestCost = next[0]?.cost;
+  const bestCost = next[0].cost;
   const kept = next.slice(0, MOST_GUESSES).filter(({ cost }) => cost < bestCost + HOPELESS);
-  for (const guess of kept) guess.cost -= bestCost;
+  for (const guess of kept) {
+    guess.cost -= bestCost;
+    guess.alongM = Math.max(0, Math.min(line.lengthM, guess.alongM));
+  }
   return kept;
 }
 

@@ -7,6 +7,8 @@ import { isWeak, type Motion, STILL_MPS } from './motion';
 /** Track points lie this far apart; farther without a measured speed, when only distance tells jitter from riding. */
 const SPACING_M = { withSpeed: 8, withoutSpeed: 15 } as const;
 const HEIGHT_M = { lowest: -500, highest: 9000 } as const;
+/** Noise and bends part a measured distance from the straight one by less than this. */
+const AGREEING_M = 60;
 const SPIKE = { slackM: 25, overMps: 25 } as const;
 /** An outage counts as riding if it is as short as a tunnel, or was covered at a bicycle's speed. */
 const OUTAGE = {
@@ -26,8 +28,9 @@ export interface Odometer {
   point: TrackPoint | null;
   /** The place up to which the distance is counted. */
   countedTo: LatLon | null;
-  /** Since that point: the distance by measured speed, and the heights seen. */
+  /** Since that point: the distance by measured speed, that along the line if it was followed, the heights seen. */
   rolledM: number;
+  lineM: number | null;
   heightSumM: number;
   heights: number;
   isBroken: boolean;
@@ -41,6 +44,7 @@ export const NEW_ODOMETER: Odometer = {
   point: null,
   countedTo: null,
   rolledM: 0,
+  lineM: null,
   heightSumM: 0,
   heights: 0,
   isBroken: false,
@@ -64,6 +68,7 @@ function addPoint(
       countedTo,
       distanceM: distanceM + stepM,
       rolledM: 0,
+      lineM: 0,
       heightSumM: 0,
       heights: 0,
       isBroken: false,
@@ -96,7 +101,8 @@ function isRidden(seconds: number, speedMps: number): boolean {
   return seconds <= OUTAGE.longS && speedMps >= OUTAGE.longFromMps && speedMps <= OUTAGE.longUnderMps;
 }
 
-export function record(before: Odometer, motion: Motion): Recorded {
+/** `lineStepM` is the way along the route since the last fix, if the rider followed it. */
+export function record(before: Odometer, motion: Motion, lineStepM: number | null): Recorded {
   const { fix, measuredSpeedMps, isStanding, hasJumped } = motion;
   if (isWeak(fix)) return [before, []];
   // A stretch's first fix waits for the second, which tells whether it was an old one.
@@ -119,14 +125,23 @@ export function record(before: Odometer, motion: Motion): Recorded {
   if (isStanding) return [odometer, first];
   odometer.movingTimeS += wasRest ? Math.min(seconds, motion.intervalS, AUTO_PAUSE.seconds) : seconds;
   odometer.rolledM += (measuredSpeedMps ?? 0) * Math.min(seconds, OUTAGE.fromS);
+  odometer.lineM = odometer.lineM === null || lineStepM === null ? null : odometer.lineM + lineStepM;
 
-  const reached = measuredSpeedMps === undefined && !isOutage ? motion.smoothed : fix;
+  const isSmoothed = measuredSpeedMps === undefined && !isOutage && lineStepM === null;
+  const reached = isSmoothed ? motion.smoothed : fix;
   const chordM = distanceBetween(odometer.countedTo ?? fix, reached);
-  const spacingM = measuredSpeedMps === undefined ? SPACING_M.withoutSpeed : SPACING_M.withSpeed;
-  if (chordM < spacingM || (measuredSpeedMps ?? Infinity) < STILL_MPS) return [odometer, first];
-  // Noise lengthens every chord. Measured speed is free of that, and is used wherever it roughly agrees.
+  // Noise lengthens a chord and a bend shortens it. The measured speed is free of both, and so is the line.
+  const tracedM =
+    odometer.lineM === null
+      ? chordM
+      : Math.min(Math.abs(odometer.lineM), chordM + Math.max(chordM, AGREEING_M));
+  const isDue =
+    measuredSpeedMps === undefined
+      ? tracedM >= SPACING_M.withoutSpeed
+      : chordM >= SPACING_M.withSpeed && measuredSpeedMps >= STILL_MPS;
+  if (!isDue) return [odometer, first];
   const isRolled =
-    measuredSpeedMps !== undefined && !isOutage && Math.abs(odometer.rolledM - chordM) < SPIKE.slackM;
-  const [added, effects] = addPoint(odometer, fix, isRolled ? odometer.rolledM : chordM, reached);
+    measuredSpeedMps !== undefined && !isOutage && Math.abs(odometer.rolledM - chordM) < AGREEING_M;
+  const [added, effects] = addPoint(odometer, fix, isRolled ? odometer.rolledM : tracedM, reached);
   return [added, [...first, ...effects]];
 }

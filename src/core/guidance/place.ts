@@ -1,6 +1,6 @@
 import type { LatLon } from '@core/model';
 
-import type { Guess } from './matcher';
+import { type Guess, guessAt } from './guess';
 
 /** A pass of the line that the rider has been close to for some fixes while off route. */
 export interface Lead {
@@ -14,6 +14,8 @@ export interface Place {
   progressM: number;
   /** Empty until the rider has been on the line. */
   guesses: Guess[];
+  /** The variance of the receiver's noise, from how the fixes scatter across the line. */
+  noise: number;
   /** The last fix that lay on the line. */
   seen: (LatLon & { t: number }) | null;
   /** Ridden since then. */
@@ -36,6 +38,7 @@ export interface Place {
 export const NOWHERE: Place = {
   progressM: 0,
   guesses: [],
+  noise: 0,
   seen: null,
   strayM: 0,
   joinedAtM: 0,
@@ -54,7 +57,8 @@ export const hasJoined = ({ guesses }: Place): boolean => guesses.length > 0;
 export const placeAt = (before: Place, alongM: number, { t, lat, lon }: LatLon & { t: number }): Place => ({
   ...NOWHERE,
   progressM: alongM,
-  guesses: [{ alongM, offM: 0, cost: 0 }],
+  guesses: [guessAt(alongM)],
+  noise: before.noise,
   seen: { t, lat, lon },
   joinedAtM: alongM,
   extremeM: alongM,

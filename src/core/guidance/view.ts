@@ -8,6 +8,7 @@ import type { GuidanceState } from './guidance.types';
 import { firstBeyond } from './guide';
 import { isWeak } from './motion';
 import { timeLeftS } from './pace';
+import { hasJoined } from './place';
 import type { GuidanceView, Rider } from './view.types';
 import { wayBackOf } from './wayBack';
 
@@ -40,8 +41,9 @@ function instructionsAhead({
   cues,
   place,
   arrivedT,
+  motion,
 }: GuidanceState): Pick<GuidanceView, 'next' | 'following'> {
-  if (arrivedT !== null) return { next: null, following: null };
+  if (arrivedT !== null || (motion && !hasJoined(place))) return { next: null, following: null };
   const index = nextIndexOf(guide.route, cues);
   const ahead = guide.route.instructions.slice(index, index + 2);
   if (cues.turnRoundAtM !== null || place.isWrongWay) ahead.unshift(turnRoundAt(guide, place.progressM));
@@ -71,6 +73,8 @@ export function viewOf(state: GuidanceState): Omit<GuidanceView, 'targetKind'> {
   const waypoint = guide.waypoints[firstBeyond(guide.waypoints, progressM, ({ atM }) => atM)];
   const gap = guide.gaps[firstBeyond(guide.gaps, progressM, ({ atM }) => atM)];
   const { next, following } = instructionsAhead(state);
+  // Away from the start there is no last good turn to go on showing, so the way to the line shows at once.
+  const isAway = place.isOff || (place.strikes !== null && !hasJoined(place));
   return {
     state: stateOf(state),
     route: guide.route,
@@ -82,7 +86,7 @@ export function viewOf(state: GuidanceState): Omit<GuidanceView, 'targetKind'> {
     leftS: timeLeftS(state.pace, guide, progressM),
     next,
     following,
-    wayBack: place.isOff && motion && !isPaused ? wayBackOf(guide, place, motion.fix) : null,
+    wayBack: isAway && motion && !isPaused ? wayBackOf(guide, place, motion.fix) : null,
     isWrongWay: place.isWrongWay && !isPaused,
     isWeakSignal: isSignalLost || (motion !== null && isWeak(motion.fix)),
     isAutoPaused: !isPaused && Boolean(motion?.isStanding),

@@ -27,11 +27,11 @@ export interface GuidanceView {
   leftM: number;
   /** At the rider's own pace. */
   leftS: number;
-  /** Null after arrival. */
+  /** Null after arrival, and for a rider who has yet to reach the line. */
   next: { instruction: Instruction; inM: number } | null;
   /** The instruction after `next`, when it is close behind it. */
   following: Instruction | null;
-  /** Set while off route. */
+  /** Set while off route, and from the first fix of a ride that starts away from the line. */
   wayBack: WayBack | null;
   isWrongWay: boolean;
   isWeakSignal: boolean;

@@ -34,7 +34,8 @@ export function signOf(view: RideView, units: Units): Sign {
       turnDeg: wayBack.bearingDeg - (rider.courseDeg ?? 0),
     };
   }
-  if (view.hasArrived || !next) return { kind: 'arrived' };
+  if (view.hasArrived) return { kind: 'arrived' };
+  if (!next) return { kind: 'searching' };
   if (view.isWrongWay) return { kind: 'wrongWay' };
   return { kind: 'turn', instruction: next.instruction, distance: distanceQuantity(next.inM, units) };
 }

@@ -57,6 +57,7 @@ export const en = {
   stopSkipped: 'Stop skipped.',
   namedStopSkipped: 'Stop skipped: {{name}}.',
   climb: 'Climb in {{distance}}: {{length}} at {{grade}} percent.',
+  nearDestination: 'In {{distance}} you reach your destination.',
   arrived: 'You have arrived.',
   start: 'Start',
 };
@@ -127,6 +128,7 @@ export const de: typeof en = {
   stopSkipped: 'Zwischenstopp ausgelassen.',
   namedStopSkipped: 'Zwischenstopp ausgelassen: {{name}}.',
   climb: 'In {{distance}} beginnt ein Anstieg von {{length}} mit {{grade}} Prozent.',
+  nearDestination: 'In {{distance}} erreichst du dein Ziel.',
   arrived: 'Du hast dein Ziel erreicht.',
   start: 'Start',
 };

@@ -45,6 +45,10 @@ export function announcementOf(
       const buzz = effect.isLast ? 'turn' : 'ahead';
       return { event: { type: 'cue', text, turnsAtM }, text, buzz, isUrgent: true, untilM: turnsAtM[0] };
     }
+    case 'nearDestination': {
+      const text = t('guidance.nearDestination', { distance: spokenDistance(effect.inM, units) });
+      return { text, buzz: 'ahead', isUrgent: true };
+    }
     case 'turnRound': {
       const text = cueText([effect.turn], 0, units);
       const event = { type: 'cue', text, turnsAtM: [effect.turn.distanceFromStartM] } satisfies RideEvent;
