@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { setAppState } from '@test/fakes/appState';
 import { gps } from '@test/fakes/native/expo-location';
@@ -10,6 +10,7 @@ import {
   currentFix,
   defineFixTask,
   endRideFixes,
+  openLocationSettings,
   useLiveFix,
   useWhereabouts,
 } from '.';
@@ -63,6 +64,21 @@ describe('the map’s dot', () => {
     await askForLocation();
     expect(useWhereabouts.getState()).toMatchObject({ access: 'granted', isApproximate: true });
   });
+});
+
+it.each([
+  [
+    'switched off',
+    () => (gps.isSwitchedOn = false),
+    Platform.OS === 'android' ? 'sendIntent' : 'openSettings',
+  ],
+  ['refused', () => (gps.allows.whenInUse = false), 'openSettings'],
+])('opens the settings that can bring back location that is %s', async (_, arrange, way) => {
+  const open = jest.spyOn(Linking, way).mockClear();
+  arrange();
+  await askForLocation();
+  await openLocationSettings();
+  expect(open).toHaveBeenCalledTimes(1);
 });
 
 describe('the current position', () => {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Fix } from '@core/model';
-import { askForLocation, useLiveFix, useWhereabouts } from '@features/location';
+import { askForLocation, openLocationSettings, useLiveFix, useWhereabouts } from '@features/location';
 import { showToast } from '@shared/components';
 import { t } from '@shared/i18n';
 
@@ -17,7 +17,7 @@ interface HomeLocation {
 async function turnOn(): Promise<void> {
   if ((await askForLocation()) === 'granted') return;
   if (Platform.OS === 'web') showToast(t('home.allowInBrowser'));
-  else await Linking.openSettings();
+  else await openLocationSettings();
 }
 
 export function useHomeLocation(): HomeLocation {

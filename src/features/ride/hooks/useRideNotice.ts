@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { useWhereabouts } from '@features/location';
+import { openLocationSettings, useWhereabouts } from '@features/location';
 import { t } from '@shared/i18n';
 
 import { currentSession } from '../services/currentRide.service';
@@ -47,7 +47,7 @@ function useLocationProblem(): RideNoticeContent | null {
   const isApproximate = useWhereabouts((here) => here.isApproximate);
   const problem = access === 'off' || access === 'denied' ? access : isApproximate ? 'approximate' : null;
   if (!isListening || !problem) return null;
-  const action = { label: t('ride.settings'), onPress: () => void Linking.openSettings() };
+  const action = { label: t('ride.settings'), onPress: () => void openLocationSettings() };
   return { text: t(`location.${problem}`), action: Platform.OS === 'web' ? undefined : action };
 }
 
