@@ -190,3 +190,7 @@ export function scenario(route, options = {}) {
   );
   return ride;
 }
+
+export const worstErrorM = (log) =>
+  Math.max(...log.map(({ progressM, riddenM }) => Math.abs(progressM - riddenM)));
+export const alarms = (ride) => [...ride.of('offRoute'), ...ride.of('wrongWay')];

@@ -124,7 +124,7 @@ export function record(before: Odometer, motion: Motion, lineStepM: number | nul
   const odometer = { ...(isStanding ? started : withHeight(started, fix)), fix, hasSkippedSpike: false };
   if (isStanding) return [odometer, first];
   odometer.movingTimeS += wasRest ? Math.min(seconds, motion.intervalS, AUTO_PAUSE.seconds) : seconds;
-  odometer.rolledM += (measuredSpeedMps ?? 0) * Math.min(seconds, OUTAGE.fromS);
+  odometer.rolledM += motion.speedMps * Math.min(seconds, OUTAGE.fromS);
   odometer.lineM = odometer.lineM === null || lineStepM === null ? null : odometer.lineM + lineStepM;
 
   const isSmoothed = measuredSpeedMps === undefined && !isOutage && lineStepM === null;

@@ -4,7 +4,7 @@ import { type Address, ARRIVAL, type Route, type RoutePoint } from '@core/model'
 import { inRidingOrder } from '@core/turns';
 
 import { pieceOf, splice } from './splice';
-import { destinationOf, pointOf, startOf, stopMarksOf } from './stops';
+import { destinationOf, pointOf, startOf, stopMarksOf, type Stretch } from './stops';
 
 /** A side trip leaves this far before its place and returns this far after, so it can take a road through. */
 const SPAN_M = 50;
@@ -19,9 +19,10 @@ export interface SideTrip {
   returnM: number;
 }
 
-export function planSideTrip(route: Route, place: Address, fromM: number): SideTrip {
+/** The stop lies in `stretch`, and the line stays as it is up to `fromM`. */
+export function planSideTrip(route: Route, place: Address, stretch: Stretch, fromM: number): SideTrip {
   const line = lineOf(route);
-  const { alongM: atM, offM } = nearestOnLine(line, place, fromM);
+  const { alongM: atM, offM } = nearestOnLine(line, place, ...stretch);
   const stopsAtM = stopMarksOf(route).map((mark) => mark.atM);
   // It takes the place of the line between its ends, where no other stop may lie.
   const leaveM = Math.max(

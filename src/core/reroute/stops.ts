@@ -2,6 +2,16 @@ import { distanceBetween, lineOf, nearestOnLine } from '@core/geometry';
 import type { Address, LatLon, Route, RoutePoint } from '@core/model';
 
 const CLOSED_WITHIN_M = 300;
+const SAME_PASS_M = 25;
+
+/** The part of a line in which a new stop is to lie. */
+export type Stretch = [fromM: number, toM: number];
+
+/** The pass that the rider chose, as far as it lies beyond `fromM`. */
+export const passAt = (alongM: number, fromM = 0): Stretch => [
+  Math.max(fromM, alongM - SAME_PASS_M),
+  Math.max(fromM, alongM + SAME_PASS_M),
+];
 
 export interface StopMark {
   stop: RoutePoint;
@@ -40,8 +50,8 @@ export const keepsItsLine = (route: Route): boolean =>
   route.source !== 'planned' || (isClosed(route) && !route.vias.some(({ kind }) => kind === 'stop'));
 
 /** The stops from `firstStop` on and the destination, with a new stop where the line passes it. */
-export function pointsWith(route: Route, place: Address, fromM: number, firstStop: number): RoutePoint[] {
-  const { alongM } = nearestOnLine(lineOf(route), place, fromM);
+export function pointsWith(route: Route, place: Address, stretch: Stretch, firstStop: number): RoutePoint[] {
+  const { alongM } = nearestOnLine(lineOf(route), place, ...stretch);
   const marks = stopMarksOf(route).slice(firstStop);
   marks.splice(marks.filter(({ atM }) => atM <= alongM).length, 0, {
     stop: pointOf('stop', place, place.label),

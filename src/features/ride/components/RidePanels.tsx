@@ -58,7 +58,7 @@ export function RidePanels({ panel, view, onChange }: RidePanelsProps): ReactEle
           route={view.route}
           getProgressM={getProgressM}
           isRiding
-          onAddVia={(place) => closeFor(runner.addVia(place))}
+          onAddVia={(place, alongM) => closeFor(runner.addVia(place, alongM))}
           onClose={close}
         />
       );

@@ -70,8 +70,8 @@ export interface RideRunner {
   retry(): Promise<void>;
   /** Stops, then the destination, as in `view.pointsAhead`. */
   changeStops(points: RoutePoint[]): Promise<void>;
-  /** A stop in its place among the others; on a loop or a track, a side trip that keeps the line. */
-  addVia(place: Address): Promise<void>;
+  /** A stop at the pass `alongM`, or else where the line comes nearest; on a loop or a track, a side trip that keeps the line. */
+  addVia(place: Address, alongM?: number): Promise<void>;
   skipStop(): Promise<void>;
   /** Offline, it retraces the ridden track. */
   backToStart(): Promise<void>;

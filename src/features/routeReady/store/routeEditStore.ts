@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { type Address, PLACES, type Route, type RoutePoint } from '@core/model';
+import { type Address, type Route, type RoutePoint } from '@core/model';
 import { reverseRoute, takeStages } from '@core/route';
 import { recalculateReversed } from '@features/planner';
 import { routeVia } from '@features/ride';
@@ -60,6 +60,5 @@ export const addViaToOffered = (route: Route, place: Address, alongM: number): P
   replaceOffered(() => {
     const plan = async (points: RoutePoint[]): Promise<Route> =>
       (await port('router').route(points, route.profile, 1))[0];
-    // From a little before the pass that the rider tapped, so that a side trip can leave the line early.
-    return routeVia(route, place, Math.max(0, alongM - PLACES.bufferM), plan, newStamp(), runInSlices);
+    return routeVia(route, place, alongM, plan, newStamp(), runInSlices);
   });

@@ -69,6 +69,30 @@ test('every turn of a long close run is named before it, and none ahead of an ea
     expect(turnsAtM[0]).toBe(atM.find((each) => each > riddenM));
 });
 
+test('a sixth turn within thirty metres is named before it too', async () => {
+  const atM = [1000, 1008, 1014, 1015, 1023, 1029];
+  const ride = scenario(
+    planned(
+      LINE,
+      atM.map((each) => [each, 'left']),
+    ),
+  );
+  await ride.go('0,0 1100,0');
+  const inTime = ride.of('cue').flatMap(({ turnsAtM, riddenM }) => turnsAtM.filter((each) => each > riddenM));
+  expect([...new Set(inTime)]).toEqual(atM);
+});
+
+test.each([
+  [100, ['In 200 metres you reach your destination.']],
+  [880, ['In 110 metres you reach your destination.']],
+  [970, []],
+])('after a last turn at %d m of 1,000, the destination is announced once', async (atM, texts) => {
+  const ride = scenario(planned('0,0 1000,0', [[atM, 'left']]));
+  await ride.go('0,0 1000,0');
+  const said = ride.said.map(({ text }) => text).filter((text) => !text.includes('turn left'));
+  expect(said).toEqual([...texts, 'You have arrived.']);
+});
+
 test('9e: equal distances count once, the farther first', async () => {
   const ride = scenario(loneTurn, { settings: { cueDistancesM: [50, 50, 1000] } });
   await ride.go('0,0 2100,0');

@@ -15,12 +15,14 @@ import {
   type Joint,
   keepsItsLine,
   NO_JOINT,
+  passAt,
   planRejoin,
   pointOf,
   pointsWith,
   rejoin,
   retrace,
   stopMarksOf,
+  type Stretch,
   withoutStop,
 } from '@core/reroute';
 import { assembleRoute } from '@core/route';
@@ -28,12 +30,19 @@ import { t } from '@shared/i18n';
 
 import { inPlaceOf, type Plan, type RunJob, takeSideTrip } from './viaPlace';
 
+interface ViaErrand {
+  kind: 'addVia';
+  place: Address;
+  /** Where on which line the rider chose it. */
+  pass?: { points: Route['points']; alongM: number };
+}
+
 /** A reason for another route. All but the first are the rider's wish. */
 export type Errand =
   | { kind: 'offRoute' | 'backToStart' }
   | { kind: 'skipStop'; stop: RoutePoint }
   | { kind: 'changeStops'; points: RoutePoint[] }
-  | { kind: 'addVia'; place: Address };
+  | ViaErrand;
 
 /** The ride as it was when the errand began. */
 export interface Situation {
@@ -82,19 +91,40 @@ async function getBack(at: Situation): Promise<Outcome> {
   return { kind: 'rerouted', ...(await at.run(rejoin(guide.route, plan, way))) };
 }
 
-/** On a loop or a track, stops are side trips, which come in the order in which the line passes them. */
+/** On a loop or a track, stops are side trips. Each new or moved one goes between its neighbours in the list. */
 async function keepLineWith(stops: RoutePoint[], at: Situation): Promise<Outcome> {
   const { guide, place, stopsDone } = at.state;
+  const keptOrders: number[] = [];
+  const isKept = stops.map((stop) => {
+    const fromOrder = (keptOrders.at(-1) ?? stopsDone - 1) + 1;
+    const order = guide.stops.findIndex((mark, each) => each >= fromOrder && isSamePlace(mark.stop, stop));
+    if (order >= 0) keptOrders.push(order);
+    return order >= 0;
+  });
   let { route } = guide;
   for (let order = guide.stops.length - 1; order >= stopsDone; order--) {
-    const isKept = stops.some((stop) => isSamePlace(stop, guide.stops[order].stop));
-    if (!isKept) route = await at.run(withoutStop(route, order, place.progressM));
+    if (!keptOrders.includes(order)) route = await at.run(withoutStop(route, order, place.progressM));
   }
-  const kept = stopMarksOf(route).slice(stopsDone);
-  for (const stop of stops.filter((each) => !kept.some((mark) => isSamePlace(mark.stop, each)))) {
-    route = await takeSideTrip(route, stop, place.progressM, at.plan, at.run);
+  for (const [order, stop] of stops.entries()) {
+    if (isKept[order]) continue;
+    const marks = stopMarksOf(route).slice(stopsDone);
+    const fromM = Math.min(route.distanceM, order > 0 ? marks[order - 1].atM + 1 : place.progressM);
+    const toM = Math.max(fromM, order < marks.length ? marks[order].atM - 1 : route.distanceM);
+    route = await takeSideTrip(route, stop, [fromM, toM], place.progressM, at.plan, at.run);
   }
   return { kind: 'revised', route };
+}
+
+async function addVia({ place, pass }: ViaErrand, at: Situation): Promise<Outcome> {
+  const { guide, stopsDone, arrivedT } = at.state;
+  const { route } = guide;
+  const { progressM } = at.state.place;
+  if (arrivedT !== null) return changeStops([pointOf('destination', place, place.label)], at);
+  // A wish that is retried may find another line, on which the pass means nothing.
+  const stretch: Stretch =
+    pass?.points === route.points ? passAt(pass.alongM, progressM) : [progressM, route.distanceM];
+  if (!keepsItsLine(route)) return changeStops(pointsWith(route, place, stretch, stopsDone), at);
+  return { kind: 'revised', route: await takeSideTrip(route, place, stretch, progressM, at.plan, at.run) };
 }
 
 function changeStops(points: RoutePoint[], at: Situation): Promise<Outcome> {
@@ -124,8 +154,6 @@ async function backToStart(at: Situation): Promise<Outcome> {
 
 /** Works out the new route, and leaves it to the runner to put it in place. */
 export function runErrand(errand: Errand, at: Situation): Promise<Outcome> {
-  const { guide, place, stopsDone, arrivedT } = at.state;
-
   switch (errand.kind) {
     case 'offRoute':
       return getBack(at);
@@ -134,9 +162,7 @@ export function runErrand(errand: Errand, at: Situation): Promise<Outcome> {
     case 'changeStops':
       return changeStops(errand.points, at);
     case 'addVia':
-      if (arrivedT !== null)
-        return changeStops([pointOf('destination', errand.place, errand.place.label)], at);
-      return changeStops(pointsWith(guide.route, errand.place, place.progressM, stopsDone), at);
+      return addVia(errand, at);
     case 'skipStop': {
       const rest = pointsAheadOf(at.state).filter((point) => point !== errand.stop);
       return at.isOnline ? changeStops(rest, at) : keepLineWith(rest.slice(0, -1), at);

@@ -1,5 +1,6 @@
 import { at } from '@test/support/plane';
 import {
+  alarms,
   expectNear,
   HAIRPINS,
   LINE,
@@ -9,10 +10,8 @@ import {
   SPUR,
   SQUARE,
   track,
+  worstErrorM,
 } from '@test/support/scenario';
-
-const worstErrorM = (log) => Math.max(...log.map(({ progressM, riddenM }) => Math.abs(progressM - riddenM)));
-const alarms = (ride) => [...ride.of('offRoute'), ...ride.of('wrongWay')];
 
 describe.each([
   ['with speed and course', false],
@@ -70,6 +69,14 @@ describe.each([
     expect([...alarms(ride), ...ride.requests]).toEqual([]);
   });
 
+  test('turning back just after setting out on a long loop is not its end', async () => {
+    const loop = '0,0 600,0 600,4000 4000,4000 4000,0 0,0';
+    const ride = start(track(loop), { isOnline: false });
+    await ride.go('0,0 400,0 0,0 600,0 600,100');
+    expect(ride.of('arrive')).toEqual([]);
+    expectNear(ride.view.progressM, 700, 10);
+  });
+
   test('2c: standing on the crossing of a figure of eight', async () => {
     const route = track('0,0 1000,1000 1000,0 0,1000 0,0');
     for (const seed of seeds) {
@@ -79,7 +86,7 @@ describe.each([
       await ride.go('to 1000,1000 1000,0 500,500');
       await ride.stand(60);
       await ride.go('to 0,1000 0,0');
-      expect(worstErrorM(ride.log)).toBeLessThan(isBare ? 35 : 25);
+      expect(worstErrorM(ride.log)).toBeLessThan(25);
       const cuedAtM = new Set(
         ride.of('cue').flatMap(({ turnsAtM }) => turnsAtM.map((atM) => Math.round(atM / 100))),
       );
@@ -93,6 +100,20 @@ describe.each([
     await ride.go(HAIRPINS, { speedMps: 2.5, change });
     expect(worstErrorM(ride.log)).toBeLessThan(30);
     expect(ride.events.map(({ type }) => type)).toEqual(['arrive']);
+  });
+
+  test('10 m of noise in hairpins neither skips a leg nor repeats a cue', async () => {
+    const legs = '0,0 300,0 300,25 0,25 0,50 300,50 300,75 0,75';
+    const route = planned(
+      legs,
+      [300, 625, 950].map((atM) => [atM, 'left']),
+    );
+    for (const seed of SEEDS.slice(0, 10)) {
+      const ride = start(route, { seed, noiseM: 10 });
+      await ride.go(legs);
+      expect(worstErrorM(ride.log)).toBeLessThan(60);
+      expect([alarms(ride), ride.of('cue').length <= 7]).toEqual([[], true]);
+    }
   });
 
   test('2e: riding against the way home is a warning, and turning back finds the missed turn', async () => {
@@ -197,65 +218,6 @@ describe.each([
     expect(ride.events.map(({ type }) => type)).toEqual(['offRoute', 'backOnRoute']);
   });
 
-  test.each([5000, 80])('8a: one fix %d m away shows nowhere', async (north) => {
-    const ride = start(track(LINE));
-    await ride.go('0,0 500,0', { change: (east) => (east === 250 ? at(250, north) : {}) });
-    expect(worstErrorM(ride.log)).toBeLessThan(20);
-    expect(Math.max(...ride.log.map(({ speedMps }) => speedMps))).toBeLessThan(8);
-    expectNear(ride.view.distanceM, 495, 20);
-    expect(ride.runner.track().points.every(({ lat }) => lat < at(0, 1).lat)).toBe(true);
-    expect(ride.events).toEqual([]);
-  });
-
-  test('8c: a tunnel', async () => {
-    const ride = start(planned(LINE, [[2750, 'left']]));
-    await ride.go('0,0 2000,0');
-    await ride.runner.tick(ride.t + 100);
-    expect(ride.view).toMatchObject({ state: 'navigating', isWeakSignal: true });
-    ride.t += 119;
-    await ride.go('2600,0 2800,0');
-    expectNear(ride.log.at(-41).progressM, 2600, 10);
-    expect(ride.events.map(({ text }) => text)).toEqual([
-      'In 150 metres, turn left',
-      expect.stringMatching(/^In [56]0/),
-    ]);
-    expectNear(ride.view.distanceM, 2795, 15);
-    expect(ride.view.movingTimeS).toBe(560);
-  });
-
-  test('8d: an old first fix, and repeated or backward times, are ignored', async () => {
-    const ride = start(planned(LINE, [[9100, 'left']]));
-    await ride.feed(ride.fix(9000, 0));
-    ride.t += 600;
-    await ride.go('0,0 100,0');
-    await ride.feed(ride.fix(130, 0, { t: 622 }));
-    await ride.feed(ride.fix(60, 0, { t: 615 }));
-    expectNear(ride.view.progressM, 100, 2);
-    expect(ride.view.movingTimeS).toBe(20);
-    expect(ride.runner.track().points[0]).toMatchObject(at(0, 0));
-    expect(ride.events).toEqual([]);
-  });
-
-  test('8e: a train ride along the line', async () => {
-    const ride = start(track(LINE));
-    await ride.go('0,0 1000,0');
-    ride.t += 1200;
-    await ride.go('16000,0 16020,0');
-    expectNear(ride.view.progressM, 16_020, 10);
-    expectNear(ride.view.distanceM, 1015, 20);
-    expect(ride.runner.track().gaps).toHaveLength(1);
-    expect(ride.events).toEqual([]);
-  });
-
-  test('12c: fixes that return far round a loop are taken up without a warning', async () => {
-    const ride = start(track(SQUARE));
-    await ride.go('0,0 500,0');
-    ride.t += 1400;
-    await ride.go('0,500 0,480');
-    expectNear(ride.view.progressM, 7520, 10);
-    expect(alarms(ride)).toEqual([]);
-  });
-
   test('reaching the destination of a planned route by a shortcut is an arrival', async () => {
     const ride = start(planned('0,0 0,3000 500,3000 500,0'), { isOnline: false });
     await ride.go('0,0 0,100 500,0');
@@ -267,17 +229,6 @@ describe.each([
     await ride.go('0,0 1300,0', { speedMps: 10, seconds: 10 });
     expect(ride.events.map(({ type }) => type)).toEqual(['arrive']);
   });
-});
-
-test.each([
-  [100, 0],
-  [5, 1],
-])('8b: fixes 80 m off with an accuracy of %d m make %d requests', async (accuracyM, requests) => {
-  const ride = scenario(track(LINE), { router: () => new Promise(() => {}) });
-  await ride.go('0,0 500,0');
-  await ride.go('505,80 575,80', { change: () => ({ accuracyM }) });
-  expect(ride.requests).toHaveLength(requests);
-  expect(ride.view.isWeakSignal).toBe(requests === 0);
 });
 
 test('20e: a coarse line that the road does not follow raises one alarm', async () => {

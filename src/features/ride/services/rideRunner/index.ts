@@ -47,7 +47,10 @@ export const createRideRunner: CreateRideRunner = (deps, start) => {
       }),
     retry: () => change(() => routing.retry()),
     changeStops: async (points) => (points.length > 0 ? wish({ kind: 'changeStops', points }) : undefined),
-    addVia: (place) => wish({ kind: 'addVia', place }),
+    addVia(place, alongM) {
+      const { points } = ride.state.guide.route;
+      return wish({ kind: 'addVia', place, pass: alongM === undefined ? undefined : { points, alongM } });
+    },
     async skipStop() {
       const stop = ride.state.guide.stops.at(ride.state.stopsDone)?.stop;
       if (stop) await wish({ kind: 'skipStop', stop });

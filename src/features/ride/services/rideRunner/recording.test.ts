@@ -91,10 +91,14 @@ describe.each([false, true])('bare fixes: %s', (isBare) => {
     expectNear(ride.view.distanceM, 1300, 40);
   });
 
-  test('noise does not lengthen the ride', async () => {
-    const ride = scenario(line, { isBare, noiseM: 5 });
-    await ride.go('0,0 6000,0');
-    expectNear(ride.view.distanceM, 6000, isBare ? 180 : 60);
+  test.each([0, 5, 10])('bends do not shorten a ride, nor does %d m of noise lengthen it', async (noiseM) => {
+    const stairs = Array.from(
+      { length: 31 },
+      (_, at) => `${100 * Math.ceil(at / 2)},${100 * Math.floor(at / 2)}`,
+    ).join(' ');
+    const ride = scenario(planned(stairs), { isBare, noiseM });
+    await ride.go(stairs);
+    expectNear(ride.view.distanceM, 3000, 60);
   });
 });
 

@@ -1,36 +1,11 @@
-import { lineOf, nearestOnLine } from '@core/geometry';
+import { lineOf } from '@core/geometry';
+import { routeFromGpx, writeRouteGpx } from '@core/gpx';
+import { finish } from '@core/job';
 import { Problem } from '@core/model';
 import { newStamp } from '@shared/utils';
 import { at } from '@test/support/plane';
-import {
-  answer,
-  eastNorth,
-  expectNear,
-  LINE,
-  planned,
-  scenario,
-  SPUR,
-  SQUARE,
-  track,
-  whereOn,
-} from '@test/support/scenario';
-
-import { routeVia } from './viaPlace';
-
-const rounded = (targets) => targets.map((target) => target.map((metres) => Math.round(metres) + 0));
-const waypoints = ['A & B', 'Café', '007'].map((name, order) => ({ ...at(0, 2000 + 500 * order), name }));
-const tour = track('0,0 0,5000 1000,5000 1000,0', { waypoints, profile: 'gravel' });
-const withStops = planned(
-  LINE,
-  [],
-  [
-    [3000, 70],
-    [6000, 0],
-    [9000, 0],
-  ],
-);
-const labelsAhead = (ride) => ride.view.pointsAhead.map(({ label }) => label);
-const cafe = { ...at(7500, 200), label: 'Café' };
+import { answer, expectNear, LINE, planned, scenario, SQUARE, track, whereOn } from '@test/support/scenario';
+import { cafe, rounded, tour, waypoints, withStops } from '@test/support/scenarioRoutes';
 
 /** A router that answers when the test says so. */
 function slowRouter() {
@@ -51,7 +26,8 @@ test('3c: starting away from a track leads to it; offline it is only pointed out
   const offline = scenario(route, { isOnline: false });
   offline.position = [0, -800];
   await offline.stand(5);
-  expectNear(offline.view.wayBack.distanceM, 800, 10);
+  for (const { wayBack, next } of offline.log)
+    expect([Math.round(wayBack.distanceM), next]).toEqual([800, null]);
   expect(offline.said.map(({ text }) => text)).toEqual(['The route is 800 metres to the north.']);
   expect(offline.requests).toEqual([]);
 });
@@ -85,6 +61,21 @@ test('5a, 5e: a track is rejoined and kept, twice over', async () => {
     expectNear(lineOf(route).alongM[index], distanceFromStartM, 50);
   expect(route.instructions.slice(-3).map(({ type }) => type)).toEqual(['right', 'right', 'arrive']);
   expect(JSON.stringify(tour)).toBe(before);
+});
+
+test('20d: waypoints survive a reroute, an export and an import', async () => {
+  const ride = scenario(tour);
+  await ride.go('0,0 0,1000 -55,1000');
+  expect(ride.of('rerouted')).toHaveLength(1);
+  const bytes = new TextEncoder().encode(finish(writeRouteGpx(ride.view.route)).join(''));
+  const { route } = finish(routeFromGpx(bytes, newStamp(), { fallbackName: '', profile: 'gravel' }));
+  expect(route.waypoints).toEqual(
+    waypoints.map(({ name, lat, lon }) => ({
+      name,
+      lat: expect.closeTo(lat, 6),
+      lon: expect.closeTo(lon, 6),
+    })),
+  );
 });
 
 test('5b: a loop is never rejoined on a home stretch that happens to be near', async () => {
@@ -244,161 +235,4 @@ test('a new route gets its street names without holding up the ride', async () =
   name();
   await ride.settle();
   expect(ride.view.next.instruction.street).toBe('Au');
-});
-
-describe('stops', () => {
-  test('7a, 7b: a reroute goes to those that are left', async () => {
-    const ride = scenario(withStops);
-    await ride.go('0,0 4000,0 4000,55');
-    expect(rounded(ride.requests[0].points.map(eastNorth))).toEqual([
-      rounded([ride.requests[0].position])[0],
-      [6000, 0],
-      [9000, 0],
-      [20_000, 0],
-    ]);
-    expect(ride.said.filter(({ text }) => text === 'You have reached your stop.')).toHaveLength(1);
-  });
-
-  test('7b: one that goes by in an outage is done', async () => {
-    const ride = scenario(withStops);
-    await ride.go('0,0 2800,0');
-    ride.t += 99;
-    await ride.go('3300,0 3320,0');
-    expect(labelsAhead(ride)).toEqual(['Stop 2', 'Stop 3', 'End']);
-    expect(ride.of('notice')).toEqual([]);
-  });
-
-  test.each([false, true])(
-    '7c: one that the rider goes round is dropped with a notice (online: %s)',
-    async (isOnline) => {
-      const router = (points) =>
-        answer(points, [points[0], at(eastNorth(points[0])[0], 0), ...points.slice(1)]);
-      const ride = scenario(withStops, { isOnline, router });
-      await ride.go('0,0 5500,0 5500,300 6500,300 6500,0 6700,0');
-      expect(labelsAhead(ride)).toEqual(['Stop 3', 'End']);
-      expect(ride.of('notice').map(({ text }) => text)).toEqual(['Stop skipped: Stop 2.']);
-    },
-  );
-
-  test.each([false, true])('7c: the next one can be skipped (online: %s)', async (isOnline) => {
-    const ride = scenario(withStops, { isOnline });
-    await ride.go('0,0 4000,0');
-    await ride.runner.skipStop();
-    expect(labelsAhead(ride)).toEqual(['Stop 3', 'End']);
-    expect(ride.requests).toHaveLength(Number(isOnline));
-  });
-
-  test('7d: a new one takes its place among them, and the ride carries on', async () => {
-    const ride = scenario(withStops);
-    await ride.go('0,0 4000,0');
-    await ride.runner.addVia(cafe);
-    await ride.go('to 4500,0');
-    expect(labelsAhead(ride)).toEqual(['Stop 2', 'Café', 'Stop 3', 'End']);
-    expect(ride.view).toMatchObject({ movingTimeS: 900, distanceM: expect.closeTo(4500, -1) });
-    expect(ride.runner.track().gaps).toEqual([]);
-  });
-
-  test('a change made offline waits for the connection', async () => {
-    const ride = scenario(tour, { isOnline: false });
-    await ride.go('0,0 0,500');
-    await ride.runner.changeStops([{ ...cafe, kind: 'destination' }]);
-    expect(ride.view).toMatchObject({
-      route: tour,
-      routingError: 'Routing unavailable. A new route needs a connection.',
-    });
-    expect(ride.requests).toEqual([]);
-    ride.isOnline = true;
-    await ride.runner.connectionChanged();
-    expect(ride.view).toMatchObject({
-      route: { source: 'planned', waypoints },
-      pointsAhead: [cafe],
-      routingError: null,
-    });
-  });
-
-  test('a refused change keeps the route, and its message goes away in time', async () => {
-    const ride = scenario(withStops, { router: () => Promise.reject(new Problem('problem.badReply')) });
-    await ride.go('0,0 100,0');
-    await ride.runner.addVia(cafe);
-    expect(ride.view.routingError).toMatch(/^Routing unavailable/);
-    await ride.go('to 800,0');
-    expect(ride.view).toMatchObject({ route: withStops, routingError: null });
-  });
-
-  test('on a track, a new one is a side trip, which skipping it takes out again', async () => {
-    const router = (points) => answer(points, [points[0], at(7500, 0), points[1], at(7500, 0), points[2]]);
-    const ride = scenario(track(LINE), { router });
-    await ride.go('0,0 4000,0');
-    await ride.runner.addVia(cafe);
-    expect(ride.view).toMatchObject({ progressM: expect.closeTo(4000, 0), leftM: expect.closeTo(16_400, 0) });
-    expect(labelsAhead(ride)).toEqual(['Café', '']);
-    await ride.runner.skipStop();
-    expectNear(ride.view.leftM, 16_000, 20);
-    expect(ride.view.route.instructions.map(({ type }) => type)).toEqual(['arrive']);
-    expect(ride.requests).toHaveLength(1);
-  });
-
-  test('one at the roadside of a track needs no router, and no way back skips it', async () => {
-    const ride = scenario(track(LINE), { isOnline: false });
-    await ride.go('0,0 900,0');
-    await ride.runner.addVia({ ...at(1100, 10), label: 'Tap' });
-    ride.isOnline = true;
-    await ride.go('to 1000,0 1000,55');
-    expect(rounded(ride.requests[0].targets)).toEqual([[1100, 0]]);
-    expect(labelsAhead(ride)).toEqual(['Tap', '']);
-  });
-
-  test('before a ride, a place joins a planned route as a stop and a track as a side trip', async () => {
-    const plan = async (points) => answer(points);
-    const replanned = await routeVia({ ...withStops, waypoints }, cafe, 0, plan, newStamp());
-    expect(replanned.vias.map(({ label }) => label)).toEqual([
-      '',
-      'Stop 1',
-      'Stop 2',
-      'Café',
-      'Stop 3',
-      'End',
-    ]);
-    expect(replanned.waypoints).toBe(waypoints);
-    const stages = [
-      { name: 'Out', startIdx: 0, endIdx: 200 },
-      { name: 'On', startIdx: 200, endIdx: 400 },
-    ];
-    const kept = await routeVia(track(LINE, { stages }), cafe, 0, plan, newStamp());
-    expect(kept.source).toBe('gpx');
-    expect(nearestOnLine(lineOf(kept), cafe).offM).toBeLessThan(1);
-    expect(kept.stages.map(({ distanceM }) => Math.round(distanceM))).toEqual([10_312, 10_000]);
-  });
-});
-
-describe('4c: back to the start', () => {
-  test('online, it drops the stops', async () => {
-    const ride = scenario(planned(SQUARE, [], [[1000, 2000]]));
-    await ride.go('0,0 2000,0 2000,500');
-    await ride.runner.backToStart();
-    expect(rounded(ride.requests[0].targets)).toEqual([[0, 0]]);
-    expect(ride.view).toMatchObject({ targetKind: 'start', pointsAhead: [{ label: 'Start' }] });
-  });
-
-  test.each([
-    [SQUARE, '0,0 2000,0 2000,500', '2000,0 0,0', 2500],
-    [SPUR, '0,0 3000,0 1000,0', '0,0', 1000],
-    [LINE, '0,0 500,0 500,400 500,0 1000,0', '0,0', 1000],
-  ])('offline on %s, it retraces %s without doubled parts', async (corners, ridden, back, leftM) => {
-    const ride = scenario(track(corners), { isOnline: false });
-    await ride.go(ridden);
-    await ride.runner.backToStart();
-    expectNear(ride.view.leftM, leftM, 50);
-    ride.events.length = 0;
-    await ride.go(`to ${back}`);
-    expect(ride.events.filter(({ type }) => type !== 'cue').map(({ type }) => type)).toEqual(['arrive']);
-  });
-
-  test('at the start, it says so', async () => {
-    const ride = scenario(track(LINE));
-    await ride.go('0,0 10,0');
-    await ride.runner.backToStart();
-    expect(ride.events).toMatchObject([{ type: 'notice', text: 'You are still at the start.' }]);
-    expect(ride.view).toMatchObject({ state: 'navigating', routingError: null });
-  });
 });
