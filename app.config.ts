@@ -99,6 +99,8 @@ const android: ExpoConfig['android'] = {
     'android.permission.WRITE_EXTERNAL_STORAGE',
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.RECORD_AUDIO',
+    // With it, expo-audio would switch the rider's calls to the loudspeaker.
+    'android.permission.MODIFY_AUDIO_SETTINGS',
     'com.google.android.c2dm.permission.RECEIVE',
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ],

@@ -100,7 +100,6 @@ describe('the generated Android settings', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
@@ -109,11 +108,12 @@ describe('the generated Android settings', () => {
     ]);
   });
 
-  it('keep libraries from merging in the microphone or push', () => {
+  it('keep libraries from merging in the microphone, the loudspeaker switch or push', () => {
     const removed = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
     expect(removed).toEqual(
       expect.arrayContaining([
         'android.permission.RECORD_AUDIO',
+        'android.permission.MODIFY_AUDIO_SETTINGS',
         'com.google.android.c2dm.permission.RECEIVE',
       ]),
     );

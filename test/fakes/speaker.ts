@@ -8,7 +8,7 @@ const fresh = () => ({
   fault: null,
   isInCall: false,
   isLockedAndSilenced: false,
-  mode: {},
+  loudspeakerSwitches: 0,
   isSessionActive: false,
   isAudioEnabled: true,
   hasFocus: false,
@@ -18,6 +18,8 @@ const fresh = () => ({
 /** The phone's sound, shared by the fakes of expo-speech and expo-audio. */
 export const speaker = {
   ...fresh(),
+  /** Lasts as long as the app's modules do. */
+  mode: {},
   reset: () => void Object.assign(speaker, fresh()),
   isMusicDucked: () =>
     speaker.hasFocus || (speaker.isSessionActive && speaker.mode.interruptionMode === 'duckOthers'),

@@ -120,6 +120,17 @@ describe('the voice', () => {
     expect(speaker.heard.filter(({ wasAudible }) => wasAudible)).toEqual([]);
   });
 
+  it('leaves a call in the headset', async () => {
+    voice.say('Ride started', false);
+    await pass(5000);
+    Object.assign(speaker, { isInCall: true, loudspeakerSwitches: 0 });
+    voice.say('Turn left', true);
+    await pass(5000);
+    voice.tend();
+    await pass(0);
+    expect(speaker.loudspeakerSwitches).toBe(0);
+  });
+
   it('18a: falls silent at Stop and leaves no timer running', async () => {
     voice.say('Turn left', true);
     voice.say('Route updated', false);

@@ -2,7 +2,11 @@ import { Platform } from 'react-native';
 
 import { speaker } from '../speaker';
 
-export const setAudioModeAsync = async (mode) => void (speaker.mode = mode);
+/** On Android it also tries to switch calls to the loudspeaker. */
+export async function setAudioModeAsync(mode) {
+  speaker.mode = mode;
+  if (Platform.OS === 'android') speaker.loudspeakerSwitches += 1;
+}
 
 export async function setIsAudioActiveAsync(isActive) {
   if (Platform.OS === 'android') {
