@@ -3,15 +3,13 @@
 import { appendFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { distanceBetween, lineOf, pointAt, turnBetween } from '@core/geometry';
-import { ROUND_TRIP, type Route, ROUTING, type Variant } from '@core/model';
-import { headingOfLoop, loopPoints } from '@core/planning';
+import { turnBetween } from '@core/geometry';
+import { finish } from '@core/job';
+import { ROUND_TRIP, ROUTING, type Variant } from '@core/model';
+import { headingOfLoop, loopPoints, turnsBack } from '@core/planning';
 import { createBRouter } from '@features/routing/services/brouter.service';
 import { findVariants } from '@features/routing/services/variants.service';
 import { explain } from '@shared/i18n';
-
-const SPUR_M = 50;
-const SAME_ROAD_M = 15;
 
 const { values } = parseArgs({
   options: {
@@ -24,14 +22,6 @@ const { values } = parseArgs({
     lons: { type: 'string', default: '8.30,8.42,8.54,8.66' },
   },
 });
-
-/** Judged by distance alone, unlike the app's own cutting: somewhere the line comes back beside itself. */
-function hasSpur(route: Route): boolean {
-  const line = lineOf(route);
-  const mirrors = (tipM: number, awayM: number): boolean =>
-    distanceBetween(pointAt(line, tipM - awayM), pointAt(line, tipM + awayM)) < SAME_ROAD_M;
-  return line.alongM.some((tipM) => mirrors(tipM, SPUR_M / 2) && mirrors(tipM, SPUR_M));
-}
 
 /** Appends one exchange, without the per-point tables that the app does not read. */
 async function record(file: string, url: string, reply: Response): Promise<void> {
@@ -81,7 +71,7 @@ async function measureLoops(): Promise<void> {
     const loops = variants.map(({ route, bearingDeg = 0 }) => {
       const [isWithin, isSpurred] = [
         Math.abs(route.distanceM / 1000 / roundTrip.distanceKm - 1) <= ROUND_TRIP.tolerance,
-        hasSpur(route),
+        finish(turnsBack(route)),
       ];
       totals.within += Number(isWithin);
       totals.withSpur += Number(isSpurred);

@@ -1,9 +1,10 @@
 import { distanceBetween, type Line, measure } from '@core/geometry';
+import { lengthOf, type Link, type Trail, turnedRound } from '@core/graph';
 import type { Job } from '@core/job';
 import { type LatLon, Problem } from '@core/model';
 
 import { mainTrails, withTheFlow } from './trails';
-import { type CycleRouteWay, lengthOf, type Link, linkUp, type Trail, turnedRound } from './wayGraph';
+import { type CycleRouteWay, linkUp } from './wayGraph';
 
 /** Ways this close miss only a crossing between them. */
 const JOIN_UP_TO_M = 50;

@@ -1,5 +1,3 @@
-import type { Job } from '@core/job';
-
 import {
   farthestTrail,
   type Junction,
@@ -8,7 +6,8 @@ import {
   reachFrom,
   type Trail,
   turnedRound,
-} from './wayGraph';
+} from '@core/graph';
+import type { Job } from '@core/job';
 
 /** Less than this is a stub or a wrong turn in the data, not more of the route. */
 const WORTH_RIDING_M = 200;

@@ -1,6 +1,5 @@
-import FlatQueue from 'flatqueue';
-
 import { measure } from '@core/geometry';
+import { connect, type Junction, type Link, placeKey } from '@core/graph';
 import type { Job } from '@core/job';
 import type { LatLon } from '@core/model';
 
@@ -14,39 +13,7 @@ export interface CycleRouteWay {
   points: LatLon[];
 }
 
-export interface Junction {
-  at: LatLon;
-  exits: Link[];
-}
-
-/** A part of a way between two junctions, in one of its two directions. */
-export interface Link {
-  from: Junction;
-  to: Junction;
-  points: LatLon[];
-  lengthM: number;
-  flow: 'both' | 'with' | 'against';
-  twin: Link;
-}
-
-export type Trail = Link[];
-
-export const lengthOf = (trail: Trail): number => trail.reduce((sum, link) => sum + link.lengthM, 0);
-
-export const turnedRound = (trail: Trail): Trail => trail.map((link) => link.twin).reverse();
-
-const keyOf = ({ lat, lon }: LatLon): string => `${lat},${lon}`;
-
-const isClosed = (points: LatLon[]): boolean => keyOf(points[0]) === keyOf(points[points.length - 1]);
-
-function connect(from: Junction, to: Junction, points: LatLon[], lengthM: number, isOneWay: boolean): Link {
-  const link = { from, to, points, lengthM, flow: isOneWay ? 'with' : 'both' } as Link;
-  const flow = isOneWay ? 'against' : 'both';
-  link.twin = { from: to, to: from, points: [...points].reverse(), lengthM, flow, twin: link };
-  from.exits.push(link);
-  to.exits.push(link.twin);
-  return link;
-}
+const isClosed = (points: LatLon[]): boolean => placeKey(points[0]) === placeKey(points[points.length - 1]);
 
 /** A way that is listed twice counts once, and is two-way unless both listings agree. */
 function distinct(ways: readonly CycleRouteWay[]): CycleRouteWay[] {
@@ -65,7 +32,7 @@ export function* linkUp(members: readonly CycleRouteWay[]): Job<Link[]> {
   for (const { points } of ways) {
     // A ring needs a second junction to lead anywhere.
     const last = points[isClosed(points) ? points.length >> 1 : points.length - 1];
-    for (const at of [points[0], last]) junctions.set(keyOf(at), { at, exits: [] });
+    for (const at of [points[0], last]) junctions.set(placeKey(at), { at, exits: [] });
     yield;
   }
 
@@ -78,7 +45,7 @@ export function* linkUp(members: readonly CycleRouteWay[]): Job<Link[]> {
     let start = 0;
     let from: Junction | undefined;
     points.forEach((point, index) => {
-      const to = junctions.get(keyOf(point));
+      const to = junctions.get(placeKey(point));
       if (!to) return;
       if (from && from !== to) {
         links.push(
@@ -91,44 +58,3 @@ export function* linkUp(members: readonly CycleRouteWay[]): Job<Link[]> {
   }
   return links;
 }
-
-export interface Reach {
-  /** Nearest first, beginning with the origin. */
-  junctions: Junction[];
-  /** The shortest trail from the origin; null where there is none. */
-  trailTo(target: Junction): Trail | null;
-}
-
-/** Dijkstra's search over the links that are open. */
-export function* reachFrom(
-  origin: Junction,
-  isOpen: (link: Link) => boolean,
-  withinM = Infinity,
-): Job<Reach> {
-  const arrivals = new Map<Junction, Link | null>();
-  const queue = new FlatQueue<Link | null>();
-  queue.push(null, 0);
-  while (queue.length > 0) {
-    const distanceM = queue.peekValue() ?? 0;
-    const arrival = queue.pop() ?? null;
-    const junction = arrival?.to ?? origin;
-    if (arrivals.has(junction)) continue;
-    arrivals.set(junction, arrival);
-    for (const exit of junction.exits) {
-      if (isOpen(exit) && distanceM + exit.lengthM <= withinM) queue.push(exit, distanceM + exit.lengthM);
-    }
-    if (arrivals.size % 128 === 1) yield;
-  }
-  return {
-    junctions: [...arrivals.keys()],
-    trailTo(target) {
-      if (!arrivals.has(target)) return null;
-      const trail: Trail = [];
-      for (let link = arrivals.get(target); link; link = arrivals.get(link.from)) trail.push(link);
-      return trail.reverse();
-    },
-  };
-}
-
-export const farthestTrail = ({ junctions, trailTo }: Reach): Trail =>
-  trailTo(junctions[junctions.length - 1]) ?? [];

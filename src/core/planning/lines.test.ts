@@ -2,15 +2,24 @@ import fc from 'fast-check';
 
 import { lineOf } from '@core/geometry';
 import { finish } from '@core/job';
+import { assembleRoute } from '@core/route';
+import { instructionsFromHints, isTurn } from '@core/turns';
 import { at, through } from '@test/support/plane';
 
-import { crossLoops } from './crossings';
-import { cutSpurs, headingOfLoop, isNearDuplicate } from './index';
+import { cutSpurs, headingOfLoop, isNearDuplicate, turnsBack } from './index';
+import { LoopPool } from './loopPool';
 
 const path = (corners, stepM) => ({ points: through(corners, stepM), gaps: [] });
 /** Corners as "east,north" in metres. */
 const corners = (text) => text.split(' ').map((pair) => pair.split(',').map(Number));
-const cut = (text, hints = []) => finish(cutSpurs({ points: through(corners(text)), hints }));
+const routeOf = (points, hints = []) =>
+  finish(
+    assembleRoute({ points, instructions: instructionsFromHints(lineOf({ points, gaps: [] }), hints, []) }),
+  );
+const routed = (text, hints?) => routeOf(through(corners(text)), hints);
+const cut = (text, hints?) => finish(cutSpurs(routed(text, hints)));
+const turnsOf = ({ instructions }) =>
+  instructions.filter(isTurn).map(({ index, type, exit }) => [index, type, exit]);
 
 describe('spurs', () => {
   const SQUARE = '0,0 0,4000 4000,4000 4000,0 0,0';
@@ -22,11 +31,11 @@ describe('spurs', () => {
       [3, 2, 0],
       [4, 5, 0],
     ];
-    const { points, hints: kept } = cut('0,0 0,4000 0,4400 0,4000 4000,4000 4000,0 0,0', hints);
-    expect(points).toEqual(through(corners(SQUARE)));
-    expect(kept.map((hint) => hint.slice(0, 2))).toEqual([
-      [1, 5],
-      [2, 5],
+    const loop = cut('0,0 0,4000 0,4400 0,4000 4000,4000 4000,0 0,0', hints);
+    expect(loop.points).toEqual(through(corners(SQUARE)));
+    expect(turnsOf(loop)).toEqual([
+      [1, 'right', undefined],
+      [2, 'right', undefined],
     ]);
   });
 
@@ -35,12 +44,18 @@ describe('spurs', () => {
     expect(points).toEqual(through(corners(SQUARE)));
   });
 
-  test('a spur from a roundabout adds its exit to the count', () => {
-    const hints = [
+  test('a roundabout whose exit led to a spur is still announced, but without that exit', () => {
+    const ring = '0,0 0,3970 10,3980 10,3990 0,4000 0,4400 0,4000 -10,3990 -4000,3990 -4000,0 0,0';
+    const loop = cut(ring, [
       [1, 13, 1],
-      [4, 13, 2],
-    ];
-    expect(cut('0,0 0,3980 0,4000 0,4400 0,4000 4000,4000 4000,0 0,0', hints).hints).toEqual([[1, 13, 3]]);
+      [5, 15, 0],
+      [6, 13, 1],
+      [8, 2, 0],
+    ]);
+    expect(turnsOf(loop)).toEqual([
+      [1, 'roundabout', undefined],
+      [6, 'left', undefined],
+    ]);
   });
 
   test.each([
@@ -62,7 +77,9 @@ describe('spurs', () => {
         for (const [east, north] of steps)
           walk.push([walk.at(-1)[0] + east * 900, walk.at(-1)[1] + north * 900]);
         const ridden = [...walk, [0, 0]].map(([east, north]) => at(east, north));
-        const { points } = finish(cutSpurs({ points: ridden, hints: [] }));
+        const { points } = finish(cutSpurs(routeOf(ridden)));
+        // Nothing but spurs is left as it is.
+        if (points === ridden) return;
         const segments = (line) => line.slice(1).map((point, index) => JSON.stringify([line[index], point]));
         expect(segments(ridden)).toEqual(expect.arrayContaining(segments(points)));
         expect([points[0], points.at(-1)]).toEqual([at(0, 0), at(0, 0)]);
@@ -91,10 +108,58 @@ test.each([
   expect(finish(isNearDuplicate(other, [path(corners('0,0 10000,0'), 50)]))).toBe(isDuplicate);
 });
 
-test('a long and a short loop that meet make one between them', () => {
-  const long = path(corners('0,0 0,9000 9000,9000 9000,3000 3000,3000 3000,-6000 0,-6000 0,0'));
-  const short = path(corners('0,0 0,3000 3000,3000 3000,0 0,0'));
-  const loops = finish(crossLoops(short, long, (lengthM) => lengthM > 20_000));
-  expect(loops.map((loop) => Math.round(lineOf(loop).lengthM / 1000))).toEqual([24]);
-  expect(headingOfLoop(short)).toBeCloseTo(45, 0);
+describe('loops from the roads of several replies', () => {
+  function poolOf(lengthM, ...replies) {
+    const pool = new LoopPool(lengthM);
+    replies.forEach((reply) => finish(pool.add(reply)));
+    return (bearingDeg) => finish(pool.take([bearingDeg], Infinity))?.route;
+  }
+  const SHORT = routed('0,0 0,3000 3000,3000 3000,0 0,0', [
+    [1, 5, 0],
+    [2, 5, 0],
+    [3, 5, 0],
+  ]);
+
+  test('a long and a short loop that meet make one between them, with a turn where they do', () => {
+    const long = routed('0,0 0,9000 9000,9000 9000,3000 3000,3000 3000,-6000 0,-6000 0,0', [
+      [3, 5, 0],
+      [4, 2, 0],
+      [5, 7, 0],
+    ]);
+    const loop = poolOf(24_000, SHORT, long)(90);
+    expect(loop.points).toEqual(through(corners('0,0 0,3000 3000,3000 3000,-6000 0,-6000 0,0')));
+    expect(turnsOf(loop).map(([index, type]) => `${index} ${type}`)).toEqual([
+      '1 right',
+      '2 right',
+      '3 sharp',
+    ]);
+    expect(headingOfLoop(SHORT)).toBeCloseTo(45, 0);
+  });
+
+  test('two out-and-back replies that meet make a loop, which is offered once', () => {
+    const take = poolOf(
+      12_000,
+      routed('0,0 0,3000 3000,3000 4000,4000 3000,3000 0,3000 0,0'),
+      routed('0,0 3000,0 3000,3000 3000,0 0,0'),
+    );
+    expect([take(45).distanceM, take(45)]).toEqual([expect.closeTo(12_000, -2), undefined]);
+  });
+
+  test('a road is ridden only in a direction in which it was routed', () => {
+    const anticlockwise = routed('0,0 3000,0 3000,3000 -3000,3000 -3000,0 0,0');
+    const mirrored = routed('0,0 -6000,-3000 -3000,3000 0,0');
+    const stepsOf = ({ points }) => points.slice(1).map((point, index) => [points[index], point]);
+    const replies = [SHORT, anticlockwise, mirrored];
+    for (const lengthM of [12_000, 16_000, 20_000]) {
+      const loop = poolOf(lengthM, ...replies)(300);
+      expect(replies.flatMap(stepsOf)).toEqual(expect.arrayContaining(stepsOf(loop)));
+    }
+  });
 });
+
+test.each([
+  ['0,0 500,0 500,8 0,8', true],
+  ['0,0 500,0 500,40 0,40', false],
+])('the line %s turns back beside itself: %s', (text, isSpur) =>
+  expect(finish(turnsBack(path(corners(text))))).toBe(isSpur),
+);

@@ -1,104 +1,112 @@
-import { lineOf, turnBetween } from '@core/geometry';
+import { turnBetween } from '@core/geometry';
+import { lengthOf, type Link, placeKey, type Trail } from '@core/graph';
 import type { Job } from '@core/job';
-import { type Path, ROUND_TRIP, type Route } from '@core/model';
+import { ROUND_TRIP, type Route } from '@core/model';
 
-import { crossLoops } from './crossings';
-import { headingOfLoop } from './loopShape';
-import { isNearDuplicate, retracedShare } from './overlap';
+import { loopsIn } from './loopSearch';
+import { turnsBack } from './overlap';
+import { type Reply, RoadCollection } from './roadNet';
+import { pathOf, routeOfTrail } from './trailRoute';
+import { headingOfTrail, retracedShare, roundnessOf, withoutSpurs } from './trailShape';
 
-export interface Standard {
-  maxOffDeg: number;
-  minApartDeg: number;
-  /** The share of a loop that it may ride twice, as on the only road out of a valley. */
-  maxRetraced: number;
+/** What each fault, measured from 0 to 1, adds to a loop's flaw. */
+const WEIGHTS = {
+  riddenTwice: 1,
+  narrow: 0.5,
+  wrongLength: 0.15,
+  wrongDirection: 0.6,
+  sharedWithTaken: 0.6,
+  besideTaken: 0.5,
+  turnsBack: 0.3,
+};
+
+const BESIDE_UNDER_DEG = 90;
+
+/** Beyond these shares of its length, a loop is an out-and-back ride or one that the rider already has. */
+const MAX_SHARES = { riddenTwice: 0.75, sharedWithTaken: 0.8 };
+
+/** Only so many of the best are followed point by point, to see whether they turn back. */
+const SHORTLIST = 20;
+
+interface Candidate {
+  trail: Trail;
+  headingDeg: number;
+  flaw: number;
 }
 
-export const GOOD: Standard = { maxOffDeg: 50, minApartDeg: 60, maxRetraced: 0.3 };
-/** Where a river or a ridge closes one direction, a different loop in another is still worth having. */
-export const PASSABLE: Standard = { maxOffDeg: 180, minApartDeg: 0, maxRetraced: 0.75 };
-
-/** A loop of the right length. */
-interface Candidate<Loop extends Path = Path> {
-  loop: Loop;
-  headingDeg: number;
-  retraced: number;
+export interface FoundLoop {
+  route: Route;
+  bearingDeg: number;
 }
 
 const apartDeg = (oneDeg: number, otherDeg: number): number => Math.abs(turnBetween(oneDeg, otherDeg));
 
-const isSameLoop = (one: Path, other: Path): boolean =>
-  Math.abs(lineOf(one).lengthM - lineOf(other).lengthM) < 1 &&
-  apartDeg(headingOfLoop(one), headingOfLoop(other)) < 1;
-
-function* appraise<Loop extends Path>(loop: Loop): Job<Candidate<Loop>> {
-  return { loop, headingDeg: headingOfLoop(loop), retraced: yield* retracedShare(loop) };
-}
-
-/** All the loops that one search has been given. Each serves the direction in which it really lies. */
+/** The loops of one length that the roads of all replies so far allow. */
 export class LoopPool {
-  private readonly replies: Route[] = [];
-  private readonly fitting: Candidate<Route>[] = [];
-  private readonly taken: Candidate[] = [];
-  private sketches: Candidate[] = [];
-  private sketchedReplies = 0;
+  private readonly roads = new RoadCollection();
+  private replies: Reply[] = [];
+  private candidates: Candidate[] = [];
+  private readonly takenHeadingsDeg: number[] = [];
+  private readonly takenPlaces = new Set<string>();
 
   constructor(private readonly lengthM: number) {}
 
-  *add(route: Route): Job<void> {
-    if (this.replies.some((known) => isSameLoop(known, route))) return;
-    this.replies.push(route);
-    if (this.fits(route.distanceM)) this.fitting.push(yield* appraise(route));
-  }
-
-  /** The best loop that meets the standard and is unlike those taken before. */
-  *take(bearingDeg: number, standard: Standard): Job<Route | undefined> {
-    const candidate = yield* this.best(this.fitting, bearingDeg, standard);
-    if (candidate) this.taken.push(candidate);
-    return candidate?.loop;
-  }
-
-  /** A fitting loop pieced together from the replies, which the router has yet to confirm. */
-  *takeSketch(bearingDeg: number, isLastChance: boolean): Job<Path | undefined> {
-    for (; this.sketchedReplies < this.replies.length; this.sketchedReplies++) {
-      const newest = this.replies[this.sketchedReplies];
-      for (const other of this.replies.slice(0, this.sketchedReplies + 1)) {
-        yield* this.sketch(newest, other);
-        if (other !== newest) yield* this.sketch(other, newest);
+  /** Gives the reply's length without its spurs. */
+  *add(route: Route): Job<number> {
+    yield* this.roads.add(route);
+    const net = yield* this.roads.net();
+    const slackM = this.lengthM * ROUND_TRIP.tolerance;
+    this.replies = net.replies;
+    this.candidates = [];
+    for (const trail of yield* loopsIn(net, this.lengthM - slackM, this.lengthM + slackM)) {
+      const riddenTwice = retracedShare(trail);
+      const flaw =
+        WEIGHTS.riddenTwice * riddenTwice +
+        WEIGHTS.narrow * (1 - Math.sqrt(roundnessOf(trail))) +
+        (WEIGHTS.wrongLength * Math.abs(lengthOf(trail) - this.lengthM)) / slackM;
+      if (riddenTwice <= MAX_SHARES.riddenTwice) {
+        this.candidates.push({ trail, headingDeg: headingOfTrail(trail), flaw });
       }
+      yield;
     }
-    const isNeedy = isLastChance && !(yield* this.best(this.fitting, bearingDeg, PASSABLE));
-    const chosen = yield* this.best(this.sketches, bearingDeg, isNeedy ? PASSABLE : GOOD);
-    this.sketches = this.sketches.filter((sketch) => sketch !== chosen);
-    return chosen?.loop;
+    return lengthOf(withoutSpurs(net.replies[net.replies.length - 1].trail));
   }
 
-  private readonly fits = (loopM: number): boolean =>
-    Math.abs(loopM / this.lengthM - 1) <= ROUND_TRIP.tolerance;
-
-  private *sketch(outward: Path, homeward: Path): Job<void> {
-    for (const loop of yield* crossLoops(outward, homeward, this.fits)) {
-      const isKnown = [...this.fitting, ...this.sketches].some((known) => isSameLoop(known.loop, loop));
-      if (!isKnown) this.sketches.push(yield* appraise(loop));
+  /** The best loop for any of the bearings, unless its flaw is too great. */
+  *take(bearingsDeg: number[], maxFlaw: number): Job<FoundLoop | undefined> {
+    const rated = yield* this.rate(bearingsDeg, maxFlaw);
+    let best: (typeof rated)[number] | undefined;
+    for (const one of rated.slice(0, SHORTLIST)) {
+      const limit = best?.flaw ?? maxFlaw;
+      if (one.flaw >= limit) break;
+      if (yield* turnsBack(pathOf(one.trail))) one.flaw += WEIGHTS.turnsBack;
+      if (one.flaw < limit) best = one;
     }
+    if (!best) return undefined;
+    const route = yield* routeOfTrail(best.trail, this.replies);
+    this.takenHeadingsDeg.push(best.headingDeg);
+    route.points.forEach((point) => this.takenPlaces.add(placeKey(point)));
+    return { route, bearingDeg: best.bearingDeg };
   }
 
-  private *best<Found extends Candidate>(
-    candidates: Found[],
-    bearingDeg: number,
-    standard: Standard,
-  ): Job<Found | undefined> {
-    const flawOf = ({ headingDeg, retraced }: Candidate): number =>
-      retraced + apartDeg(headingDeg, bearingDeg) / 180;
-    const meetsStandard = ({ headingDeg, retraced }: Candidate): boolean =>
-      retraced <= standard.maxRetraced &&
-      apartDeg(headingDeg, bearingDeg) <= standard.maxOffDeg &&
-      this.taken.every((other) => apartDeg(headingDeg, other.headingDeg) >= standard.minApartDeg);
-    const takenLoops = this.taken.map(({ loop }) => loop);
-    for (const candidate of candidates
-      .filter(meetsStandard)
-      .sort((one, other) => flawOf(one) - flawOf(other))) {
-      if (!(yield* isNearDuplicate(candidate.loop, takenLoops))) return candidate;
+  /** Best first, each for the bearing nearest to it and against the loops taken before. */
+  private *rate(bearingsDeg: number[], maxFlaw: number): Job<(Candidate & { bearingDeg: number })[]> {
+    const isTaken = ({ points }: Link): boolean =>
+      this.takenPlaces.has(placeKey(points[0])) && this.takenPlaces.has(placeKey(points[1]));
+    const rated = [];
+    for (const { trail, headingDeg, flaw: ownFlaw } of this.candidates.filter(({ flaw }) => flaw < maxFlaw)) {
+      const awayDeg = (otherDeg: number): number => apartDeg(otherDeg, headingDeg);
+      const [bearingDeg] = [...bearingsDeg].sort((one, other) => awayDeg(one) - awayDeg(other));
+      const shared = lengthOf(trail.filter(isTaken)) / lengthOf(trail);
+      const flaw =
+        ownFlaw +
+        (WEIGHTS.wrongDirection * awayDeg(bearingDeg)) / 180 +
+        WEIGHTS.sharedWithTaken * shared +
+        WEIGHTS.besideTaken *
+          Math.max(0, 1 - Math.min(...this.takenHeadingsDeg.map(awayDeg)) / BESIDE_UNDER_DEG);
+      if (shared <= MAX_SHARES.sharedWithTaken) rated.push({ trail, headingDeg, bearingDeg, flaw });
+      yield;
     }
-    return undefined;
+    return rated.sort((one, other) => one.flaw - other.flaw);
   }
 }

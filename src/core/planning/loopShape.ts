@@ -5,8 +5,6 @@ const HEADING_POINTS = 24;
 /** Enough to hold a router to the roads of a known loop. */
 const SHAPING_POINTS = 10;
 
-export const placeKey = ({ lat, lon }: LatLon): string => `${lat},${lon}`;
-
 /** Evenly spread between the ends of a loop. */
 export function pointsAround(loop: Path, count = SHAPING_POINTS): LatLon[] {
   const line = lineOf(loop);

@@ -1,9 +1,8 @@
 import type { Job } from '@core/job';
 import { type LatLon, Problem, type ProblemCode, ROUND_TRIP, type Route, ROUTING } from '@core/model';
 
-import { GOOD, LoopPool, PASSABLE, type Standard } from './loopPool';
-import { pointsAround } from './loopShape';
-import { type Attempt, cornersOf, nextTriangle } from './triangles';
+import { type FoundLoop, LoopPool } from './loopPool';
+import { type Attempt, cornersOf, nextTriangle, type Triangle } from './triangles';
 
 /** These tell of the generated points, so other points may do. */
 const BAD_LUCK: ProblemCode[] = [
@@ -14,20 +13,22 @@ const BAD_LUCK: ProblemCode[] = [
   'routing.tooLong',
 ];
 
+/** A good loop is shown at once. The longer the rider has waited, the less good it need be. */
+const ACCEPTED_FLAW = { atFirst: 0.45, perTry: 0.02 };
+
 export interface RoundTripSearch {
   start: LatLon;
   lengthM: number;
   firstBearingDeg: number;
   /** Routes from the start through the corners and back. Calls `spend` before each request. */
-  routeThrough: (corners: LatLon[], spend: () => void) => Promise<Route>;
+  routeThrough: (corners: LatLon[], alternative: number, spend: () => void) => Promise<Route>;
   run: <Result>(job: Job<Result>) => Promise<Result>;
-  onFound: (trip: { route: Route; bearingDeg: number }) => void;
+  onFound: (loop: FoundLoop) => void;
 }
 
 interface Direction {
   bearingDeg: number;
   triangles: Attempt[];
-  tries: number;
 }
 
 /**
@@ -39,9 +40,8 @@ export async function findRoundTrips(search: RoundTripSearch): Promise<unknown> 
   const directions = Array.from({ length: ROUTING.alternatives }, (_, index): Direction => ({
     bearingDeg: (firstBearingDeg + 360 + index * ROUND_TRIP.apartDeg) % 360,
     triangles: [],
-    tries: 0,
   }));
-  const open = new Set(directions);
+  const open = new Map(directions.map((direction) => [direction.bearingDeg, direction]));
   const pool = new LoopPool(lengthM);
   let requestsLeft: number = ROUND_TRIP.maxRequests;
   let hasAnswer = false;
@@ -52,12 +52,11 @@ export async function findRoundTrips(search: RoundTripSearch): Promise<unknown> 
     requestsLeft--;
   }
 
-  async function ask(corners: LatLon[]): Promise<Route | undefined> {
+  async function ask(triangle: Triangle): Promise<number | undefined> {
     try {
-      const route = await routeThrough(corners, spend);
+      const route = await routeThrough(cornersOf(start, triangle), triangle.alternative, spend);
       hasAnswer = true;
-      await run(pool.add(route));
-      return route;
+      return await run(pool.add(route));
     } catch (error) {
       if (error instanceof Problem && BAD_LUCK.includes(error.code)) return undefined;
       // A router that has answered before is forgiven one failure.
@@ -67,39 +66,30 @@ export async function findRoundTrips(search: RoundTripSearch): Promise<unknown> 
     }
   }
 
-  async function tryOnce(direction: Direction): Promise<void> {
-    const { bearingDeg, triangles } = direction;
-    const sketch =
-      direction.tries++ > 0 && (await run(pool.takeSketch(bearingDeg, requestsLeft <= open.size)));
-    if (sketch) {
-      await ask(pointsAround(sketch));
-      return;
-    }
+  async function tryOnce({ bearingDeg, triangles }: Direction): Promise<void> {
     const all = directions.flatMap((other) => other.triangles);
     const triangle = nextTriangle(bearingDeg, lengthM, triangles, all);
-    triangles.push({ ...triangle, lengthM: (await ask(cornersOf(start, triangle)))?.distanceM });
+    triangles.push({ ...triangle, lengthM: await ask(triangle) });
   }
 
-  async function offerAll(standard: Standard): Promise<void> {
-    for (const direction of open) {
-      const route = await run(pool.take(direction.bearingDeg, standard));
-      if (!route) continue;
-      open.delete(direction);
-      onFound({ route, bearingDeg: direction.bearingDeg });
+  async function offerAll(maxFlaw: number): Promise<void> {
+    while (open.size > 0) {
+      const found = await run(pool.take([...open.keys()], maxFlaw));
+      if (!found) return;
+      open.delete(found.bearingDeg);
+      onFound(found);
     }
   }
 
   try {
     for (let turn = 0; turn < ROUND_TRIP.maxRequests && requestsLeft > 0 && open.size > 0; turn++) {
-      await tryOnce([...open].reduce((least, other) => (other.tries < least.tries ? other : least)));
-      await offerAll(GOOD);
+      await tryOnce([...open.values()].sort((a, b) => a.triangles.length - b.triangles.length)[0]);
+      await offerAll(ACCEPTED_FLAW.atFirst + ACCEPTED_FLAW.perTry * turn);
     }
   } catch (error) {
     failure = error;
   }
-  // Twice, so that a loop goes to the direction nearest to it before any other may claim it.
-  await offerAll({ ...PASSABLE, maxOffDeg: ROUND_TRIP.apartDeg / 2 });
-  await offerAll(PASSABLE);
+  await offerAll(Infinity);
   if (open.size === directions.length) throw failure ?? new Problem('routing.noLoop');
   return failure;
 }

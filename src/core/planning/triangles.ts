@@ -2,10 +2,13 @@ import { moveBy, RADIANS_PER_DEG } from '@core/geometry';
 import type { LatLon } from '@core/model';
 
 /** Two corners at `reachM` from the start, either side of a bearing. */
-interface Triangle {
+export interface Triangle {
   bearingDeg: number;
+  /** Negative is anticlockwise. */
   halfAngleDeg: number;
   reachM: number;
+  /** Which of the router's choices to ask for, from 0. */
+  alternative: number;
 }
 
 export interface Attempt extends Triangle {
@@ -18,21 +21,25 @@ const USUAL_DETOUR = 1.3;
 const [MIN_DETOUR, MAX_DETOUR] = [0.8, 2.2];
 const STEADY_WITHIN = 0.1;
 
-/** The second try only rescales. Later ones move sideways, since corners that snap alike give the same loop. */
-const SHAPES: [turnDeg: number, halfAngleDeg: number][] = [
-  [0, 30],
-  [0, 30],
-  [30, 30],
-  [-30, 30],
-  [0, 55],
-  [45, 30],
-  [-45, 30],
-  [25, 50],
-  [-25, 50],
-  [0, 18],
+/**
+ * Each try should show roads that the earlier ones have not: it turns aside, goes the other way round or asks
+ * for the router's second choice. The second keeps its direction and so corrects the size of the first.
+ */
+const SHAPES: [turnDeg: number, halfAngleDeg: number, alternative: number][] = [
+  [0, 30, 0],
+  [0, -30, 1],
+  [35, 30, 0],
+  [-35, -30, 1],
+  [0, 55, 1],
+  [-35, 30, 0],
+  [35, -30, 1],
+  [0, -15, 1],
+  [60, 30, 0],
+  [-60, -30, 0],
 ];
 
-const perimeterPerReach = (halfAngleDeg: number): number => 2 + 2 * Math.sin(halfAngleDeg * RADIANS_PER_DEG);
+const perimeterPerReach = (halfAngleDeg: number): number =>
+  2 + 2 * Math.abs(Math.sin(halfAngleDeg * RADIANS_PER_DEG));
 
 /** An extreme detour is mostly one corner's bad luck. It is believed only when the next try repeats it. */
 function detoursOf(attempts: readonly Attempt[]): number[] {
@@ -54,7 +61,7 @@ export function nextTriangle(
   own: readonly Attempt[],
   all: readonly Attempt[],
 ): Triangle {
-  const [turnDeg, halfAngleDeg] = SHAPES[own.length % SHAPES.length];
+  const [turnDeg, halfAngleDeg, alternative] = SHAPES[own.length % SHAPES.length];
   const [ownDetours, allDetours] = [detoursOf(own), detoursOf(all)];
   const detour = geometricMean(
     ownDetours.length > 0 ? ownDetours : [USUAL_DETOUR, USUAL_DETOUR, ...allDetours],
@@ -62,6 +69,7 @@ export function nextTriangle(
   return {
     bearingDeg: bearingDeg + turnDeg,
     halfAngleDeg,
+    alternative,
     reachM: lengthM / detour / perimeterPerReach(halfAngleDeg),
   };
 }

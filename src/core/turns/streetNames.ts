@@ -45,7 +45,8 @@ export function leavesAtM(
 ): number {
   if (type !== 'roundabout') return distanceFromStartM;
   const outwards = side === 'left' ? -1 : 1;
-  for (let next = index + 1; alongM[next + 1] - distanceFromStartM < RING.maxLengthM; next++) {
+  const endM = Math.min(alongM[alongM.length - 1], distanceFromStartM + RING.maxLengthM);
+  for (let next = index + 1; alongM[next] < endM; next++) {
     const [from, here, to] = points.slice(next - 1, next + 2);
     const turnDeg = turnBetween(bearingBetween(from, here), bearingBetween(here, to));
     if (turnDeg * outwards > RING.minExitDeg) return alongM[next];

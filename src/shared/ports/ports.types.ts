@@ -17,8 +17,10 @@ export interface RouteOptions {
   signal?: AbortSignal;
   /** The rider's course at the first point. */
   headingDeg?: number;
-  /** The middle points only shape a loop: they are no stops, and spurs to them are cut. */
+  /** The middle points only shape a loop: they are no stops, and may lie far from any way. */
   isLoop?: boolean;
+  /** Leaves out so many of the best alternatives. */
+  skips?: number;
   /** Called before each request, repeats included. It may throw to end the attempt. */
   onRequest?: () => void;
   /** Hears of each route as it arrives. */

@@ -1,8 +1,9 @@
 import { type Address, Problem, type Route, type RoutePoint } from '@core/model';
-import { asRoutePoints, coordinatesText, loopPoints, pointsAround } from '@core/planning';
+import { asRoutePoints, coordinatesText, cutSpurs, loopPoints, pointsAround } from '@core/planning';
 import { currentFix } from '@features/location';
 import { findVariants, offerSearch } from '@features/routing';
 import { port } from '@shared/ports';
+import { runInSlices } from '@shared/utils';
 
 import type { Draft } from '../store/draftStore';
 import type { DraftPoint } from '../types';
@@ -47,7 +48,8 @@ const recalculate = (route: Route, vias: RoutePoint[], isLoop = false): Promise<
   });
 
 /** A planned route or round trip the other way round, which one-way streets may change. */
-export function recalculateReversed(route: Route): Promise<Route> {
+export async function recalculateReversed(route: Route): Promise<Route> {
   if (route.source !== 'roundtrip') return recalculate(route, asRoutePoints([...route.vias].reverse()));
-  return recalculate(route, loopPoints(route.vias[0], pointsAround(route).reverse()), true);
+  const loop = await recalculate(route, loopPoints(route.vias[0], pointsAround(route).reverse()), true);
+  return runInSlices(cutSpurs(loop));
 }

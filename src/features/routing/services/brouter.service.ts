@@ -13,14 +13,9 @@ const BUSY_PAUSE_MS = 500;
 /** A passing server fault looks like a missing profile, so that finding must not last. */
 const MISSING_PROFILE_MS = 10 * 60_000;
 
-const WITHOUT_SPURS = {
-  'profile:correctMisplacedViaPoints': '1',
-  'profile:correctMisplacedViaPointsDistance': '0',
-};
-
 type Query = Record<string, string>;
 
-function queryFor(points: RoutePoint[], index: number, { headingDeg, isLoop }: RouteOptions): Query {
+function queryFor(points: RoutePoint[], index: number, { headingDeg }: RouteOptions): Query {
   // The server takes -1 as a direction, and fails on a fraction.
   const hasHeading = headingDeg !== undefined && Number.isFinite(headingDeg) && headingDeg >= 0;
   return {
@@ -29,7 +24,6 @@ function queryFor(points: RoutePoint[], index: number, { headingDeg, isLoop }: R
     format: 'geojson',
     timode: '2',
     ...(hasHeading && { heading: String(Math.round(headingDeg) % 360) }),
-    ...(isLoop && WITHOUT_SPURS),
   };
 }
 

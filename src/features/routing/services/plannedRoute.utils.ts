@@ -1,7 +1,7 @@
 import { distanceBetween, type Line, measure, passesNear } from '@core/geometry';
 import { finish, type Job } from '@core/job';
 import { type Path, Problem, type Route, type RoutePoint, type RouteStamp } from '@core/model';
-import { cutSpurs, headingOfLoop, type HintedLine, isNearDuplicate, kindAt } from '@core/planning';
+import { headingOfLoop, type HintedLine, isNearDuplicate, kindAt } from '@core/planning';
 import { assembleRoute } from '@core/route';
 import { instructionsFromHints } from '@core/turns';
 import { t } from '@shared/i18n';
@@ -10,6 +10,9 @@ import { runInSlices } from '@shared/utils';
 
 /** A farm, a summit or the middle of a lake may lie this far from a way. Beyond it, the route leads elsewhere. */
 const MAX_SNAP_M = 1500;
+
+/** Shaping points beyond the end of the map all move to its edge, which may be next to the start. */
+const COLLAPSED_M = 500;
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
@@ -58,18 +61,19 @@ const tripName = ({ label }: RoutePoint): string =>
 export const loopDirectionText = (loop: Path): string =>
   t(`routing.direction.${COMPASS[Math.round(headingOfLoop(loop) / 45) % COMPASS.length]}`);
 
+export const loopName = (loop: Path): string => t('routing.loopName', { direction: loopDirectionText(loop) });
+
 export function* routeAlong(routed: HintedLine, request: RouteRequest): Job<Route> {
   const { profile, stamp, isLoop } = request;
-  const { points, hints } = isLoop ? yield* cutSpurs(routed) : routed;
+  const { points, hints } = routed;
   const line = yield* measure({ points, gaps: [] });
   const vias = viasOf(routed, request);
   checkReached(line, line.lengthM > 0 ? vias : [vias[0], vias[vias.length - 1]]);
-  if (line.lengthM === 0) throw new Problem(isLoop ? 'routing.noLoop' : 'routing.samePoint');
+  if (isLoop && line.lengthM < COLLAPSED_M) throw new Problem('routing.noLoop');
+  if (line.lengthM === 0) throw new Problem('routing.samePoint');
   return yield* assembleRoute({
     ...stamp,
-    name: isLoop
-      ? t('routing.loopName', { direction: loopDirectionText(line) })
-      : tripName(vias[vias.length - 1]),
+    name: isLoop ? loopName(line) : tripName(vias[vias.length - 1]),
     source: isLoop ? 'roundtrip' : 'planned',
     profile,
     points,
@@ -88,7 +92,7 @@ export async function distinctRoutes(
   const routes: Route[] = [];
   try {
     for (let index = 0; index < count; index++) {
-      const route = await alternative(index);
+      const route = await alternative(index + (options.skips ?? 0));
       if (await runFor(options, isNearDuplicate(route, routes))) continue;
       routes.push(route);
       options.onRoute?.(route);

@@ -3,9 +3,9 @@ import { type Route, type RoutePoint, ROUTING, type Variant, type VariantKey } f
 import { findRoundTrips, kindAt, loopPoints } from '@core/planning';
 import { explain, t, withCause } from '@shared/i18n';
 import type { Router } from '@shared/ports';
-import { runInSlices } from '@shared/utils';
+import { newStamp, runInSlices } from '@shared/utils';
 
-import { firstMissed } from './plannedRoute.utils';
+import { firstMissed, loopName } from './plannedRoute.utils';
 
 /** BRouter's own range for a point beside a way. */
 const REACHED_M = 250;
@@ -41,16 +41,22 @@ export async function findVariants(
     start,
     lengthM: roundTrip.distanceKm * 1000,
     firstBearingDeg: roundTrip.firstBearingDeg,
-    routeThrough: async (corners, onRequest) => {
+    routeThrough: async (corners, skips, onRequest) => {
       const [route] = await router.route(loopPoints(start, corners), profile, 1, {
         signal,
         isLoop: true,
+        skips,
         onRequest,
       });
       return route;
     },
     run: (job) => runInSlices(job, { signal }),
-    onFound: (trip) => report({ ...trip, roundTripDistanceKm: roundTrip.distanceKm }),
+    onFound: ({ route, bearingDeg }) =>
+      report({
+        route: { ...route, ...newStamp(), name: loopName(route) },
+        bearingDeg,
+        roundTripDistanceKm: roundTrip.distanceKm,
+      }),
   });
   if (found === KEYS.length) return null;
   const cause = failure ? explain(failure) : t('routing.noRoadsThatWay');
