@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { moveBy } from '@core/geometry';
 
-import { expect, test, VADUZ } from './support/app';
+import { expect, SELF_CONTAINED, test, VADUZ } from './support/app';
 import { fillableStorage } from './support/storage';
 
 const gpx = (body) => ({
@@ -50,18 +50,22 @@ async function startSquare(app, page) {
 
 const steps = (count, place) => Array.from({ length: count }, (_, step) => place(40 * (step + 1)));
 
-test('1. offline, the empty hint shows and the demo route gives cues', async ({ app, page }) => {
-  app.expectsNetworkFailures = true;
-  await app.standIn.stop();
-  await app.open();
-  await app.setOffline(true);
-  await expect(app.text('Plan, import or try demo')).toBeVisible();
-  await app.tap('Demo Route');
-  await expect(page.getByTestId('cue')).toBeVisible();
-  await page.getByRole('radio', { name: '5×' }).click();
-  await expect.poll(() => app.spoken.join(' ')).toMatch(/roundabout.*(left|right)/i);
-  expect(app.buzzes.length).toBeGreaterThan(0);
-});
+test(
+  '1. offline, the empty hint shows and the demo route gives cues',
+  SELF_CONTAINED,
+  async ({ app, page }) => {
+    app.expectsNetworkFailures = true;
+    await app.standIn.stop();
+    await app.open();
+    await app.setOffline(true);
+    await expect(app.text('Plan, import or try demo')).toBeVisible();
+    await app.tap('Demo Route');
+    await expect(page.getByTestId('cue')).toBeVisible();
+    await page.getByRole('radio', { name: '5×' }).click();
+    await expect.poll(() => app.spoken.join(' ')).toMatch(/roundabout.*(left|right)/i);
+    expect(app.buzzes.length).toBeGreaterThan(0);
+  },
+);
 
 test('2. from here to an address gives A to C with distance, gain and time', async ({ app, page }) => {
   await planToSchaan(app, page);
@@ -71,7 +75,7 @@ test('2. from here to an address gives A to C with distance, gain and time', asy
   await app.shot('route-ready');
 });
 
-test('4. three waypoints survive import, saving and export', async ({ app, page }) => {
+test('4. three waypoints survive import, saving and export', SELF_CONTAINED, async ({ app, page }) => {
   const names = ['Café &amp; Bar', '007', 'Brücke'];
   await app.open();
   await app.importGpx(
@@ -86,7 +90,7 @@ test('4. three waypoints survive import, saving and export', async ({ app, page 
   expect([...exported.matchAll(/<wpt .*?<name>(.*?)<\/name>/gs)].map((match) => match[1])).toEqual(names);
 });
 
-test('5. a corrupt file gets its message and the app goes on', async ({ app }) => {
+test('5. a corrupt file gets its message and the app goes on', SELF_CONTAINED, async ({ app }) => {
   await app.open();
   await app.shot('map');
   await app.importGpx(gpx('<trk><trkseg><trkpt lat="91" lon="x"/></trkseg></trk>'));
@@ -109,22 +113,26 @@ test('6. leaving the route warns, then reroutes to the same destination', async 
   await app.shot('riding');
 });
 
-test('11. with storage full, saving a route offers Retry and then saves it once', async ({ app, page }) => {
-  const setFull = await fillableStorage(page);
-  await app.open();
-  await app.importGpx(gpx(TRACK));
-  await setFull(true);
-  await app.tap('Save');
-  await expect(app.text('Could not save route')).toBeVisible();
-  await setFull(false);
-  await app.button('Retry').last().click();
-  await expect(app.button('Saved')).toBeVisible();
-  await app.tap('Back');
-  await app.tab('Library');
-  await expect(app.text('1 saved route')).toBeVisible();
-});
+test(
+  '11. with storage full, saving a route offers Retry and then saves it once',
+  SELF_CONTAINED,
+  async ({ app, page }) => {
+    const setFull = await fillableStorage(page);
+    await app.open();
+    await app.importGpx(gpx(TRACK));
+    await setFull(true);
+    await app.tap('Save');
+    await expect(app.text('Could not save route')).toBeVisible();
+    await setFull(false);
+    await app.button('Retry').last().click();
+    await expect(app.button('Saved')).toBeVisible();
+    await app.tap('Back');
+    await app.tab('Library');
+    await expect(app.text('1 saved route')).toBeVisible();
+  },
+);
 
-test('settings take effect and outlast a reload', async ({ app, page }) => {
+test('settings take effect and outlast a reload', SELF_CONTAINED, async ({ app, page }) => {
   await app.open();
   await app.tab('Settings');
   await page.getByRole('switch', { name: /^Voice/ }).click();
@@ -138,7 +146,7 @@ test('settings take effect and outlast a reload', async ({ app, page }) => {
   await app.shot('settings');
 });
 
-test.describe('on the local services', () => {
+test.describe('on the local services', SELF_CONTAINED, () => {
   test.use({ usesLocalServices: true });
 
   test('3. a round trip of 30 km gives three loops in three directions', async ({ app, page }) => {

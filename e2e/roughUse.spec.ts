@@ -1,11 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 
-import { bearingAt, lineOf, moveBy, pointAt } from '@core/geometry';
 import { seededRandom } from '@tools/measure/noise';
 import { sharedPath } from '@tools/sharedPath';
 import { SERVICES } from '@tools/standIn/server';
 
 import { expect, test } from './support/app';
+import { demoRoad, rideAlong } from './support/demoRoad';
 import { randomHand } from './support/randomHand';
 import { fillableStorage, storedValues } from './support/storage';
 
@@ -14,8 +14,7 @@ const STEPS = Number(process.env.ROUGH_STEPS ?? 70);
 const STEPS_BETWEEN_CALMS = 35;
 const FAULT_TITLE = 'This screen could not be shown';
 
-const { points } = JSON.parse(readFileSync('assets/demo/route.json', 'utf8'));
-const road = lineOf({ points, gaps: [] });
+const { points } = demoRoad;
 const trackPoints = points.map(
   ({ lat, lon, ele }) => `<trkpt lat="${lat}" lon="${lon}"><ele>${ele}</ele></trkpt>`,
 );
@@ -31,6 +30,10 @@ const FILES = [
 const spinners = (page) =>
   page.locator('[role=progressbar]:not([aria-valuenow]), [aria-busy=true]').filter({ visible: true });
 
+/** The installed clock fakes animation frames, but sizes are reported only with a real one. */
+const nextPaint = (page) =>
+  page.evaluate(() => new Promise((resolve) => new ResizeObserver(() => resolve()).observe(document.body)));
+
 /** What a rider, the network and the storage can do, each with its weight. */
 async function mishapsOf(app, page, random) {
   const hand = randomHand(page, random, { spares: /^(Discard ride|Delete ride|Turn on)$/ });
@@ -39,12 +42,8 @@ async function mishapsOf(app, page, random) {
   let asideM = 0;
 
   async function ride() {
-    for (let fix = 0; fix < 4; fix++) {
-      atM = Math.min(atM + 30, road.lengthM);
-      const courseDeg = bearingAt(road, atM);
-      await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 5000);
-      await app.moveTo({ ...moveBy(pointAt(road, atM), asideM, courseDeg + 90), speedMps: 6, courseDeg });
-    }
+    await rideAlong(app, page, demoRoad, atM, atM + 80, asideM);
+    atM = (atM + 120) % 3000;
   }
   async function reload() {
     await app.setOffline(false);
@@ -113,6 +112,7 @@ for (const seed of SEEDS) {
       for (let step = 1; step <= STEPS; step++) {
         const mishap = draw();
         done.push(`${mishap.name} ${(await mishap()) ?? ''}`);
+        await nextPaint(page);
         await page.waitForTimeout(120);
         expect(await page.getByText(FAULT_TITLE).count()).toBe(0);
         for (const { id, distanceM } of await journaledRides(page)) {
@@ -126,8 +126,7 @@ for (const seed of SEEDS) {
       await calm();
       await saveWaitingRides(app, page, reload);
     } finally {
-      await info.attach('steps', { body: done.join('\n') });
-      if (process.env.ROUGH_LOG) console.log(done.join(' | '));
+      await writeFile(info.outputPath('steps.txt'), done.join('\n'));
     }
     const saved = (await storedValues(page, /^v1\/rides\/index\//)).map(({ summary }) => summary);
     for (const [id, distanceM] of riddenM) {

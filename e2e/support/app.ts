@@ -12,7 +12,10 @@ export { expect };
 
 export const VADUZ = { lat: 47.1392, lon: 9.5215 };
 
-const missing = (!chromiumPath && 'Chromium') || (!existsSync(sharedPath('world')) && '../shared');
+/** Marks a test that also holds with every service down, and so runs without `../shared`. */
+export const SELF_CONTAINED = { tag: '@selfContained' };
+
+const hasWorld = existsSync(sharedPath('world'));
 
 /** Headless Chromium has no voice and no vibrator, so the page records both. */
 function recordSignals() {
@@ -82,6 +85,8 @@ async function openApp(page, context, standIn, origin) {
 export const test = base.extend({
   requirements: [
     async ({}, run, info) => {
+      const lacksWorld = !hasWorld && !info.tags.includes(SELF_CONTAINED.tag);
+      const missing = (!chromiumPath && 'Chromium') || (lacksWorld && '../shared');
       if (missing && process.env.CI) throw new Error(`Browser tests need ${missing}`);
       if (missing) writeSync(2, `Skipped without ${missing}: ${info.title}\n`);
       info.skip(Boolean(missing));
@@ -97,6 +102,8 @@ export const test = base.extend({
     const standIn = await startStandIn();
     const site = await serveBuild(standIn.origin, usesLocalServices);
     const app = await openApp(page, context, standIn, site.origin);
+    app.expectsNetworkFailures = !hasWorld;
+    if (!hasWorld) await standIn.stop();
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('console', (message) => {

@@ -22,3 +22,13 @@ export const storedValues = (page, keyPattern) =>
     database.close();
     return values.filter((_, at) => pattern.test(keys[at])).map((value) => JSON.parse(value));
   }, keyPattern);
+
+/** Call before the page opens. A reload keeps what the app has made of the entries. */
+export const storeBeforeLaunch = (page, entries) =>
+  page.addInitScript((stored) => {
+    const request = indexedDB.open('keyval-store');
+    request.onupgradeneeded = () => {
+      const store = request.result.createObjectStore('keyval');
+      for (const [key, value] of Object.entries(stored)) store.put(value, key);
+    };
+  }, entries);

@@ -19,15 +19,19 @@ export function ScreenFault({ error, onRetry }: ScreenFaultProps): ReactElement 
     if (rootNavigation.isReady()) rootNavigation.resetRoot({ routes: [{ name: 'Tabs' }] });
     onRetry();
   };
+  const waysOut = (
+    <>
+      <Button isLarge label={t('common.retry')} onPress={onRetry} />
+      <Button isLarge variant="neutral" label={t('home.crash.toMap')} onPress={handleLeave} />
+      {isRiding ? (
+        <Button isLarge variant="danger" label={t('home.crash.stopRide')} onPress={() => void stopRide()} />
+      ) : null}
+    </>
+  );
   return (
-    <Screen title={t('common.appName')}>
+    <Screen title={t('common.appName')} footer={waysOut}>
       <EmptyState icon="alert-circle-outline" title={t('home.crash.title')} hint={explain(error)}>
         {isRiding ? <Notice text={t('home.crash.riding')} /> : null}
-        <Button isLarge label={t('common.retry')} onPress={onRetry} />
-        <Button isLarge variant="neutral" label={t('home.crash.toMap')} onPress={handleLeave} />
-        {isRiding ? (
-          <Button isLarge variant="danger" label={t('home.crash.stopRide')} onPress={() => void stopRide()} />
-        ) : null}
       </EmptyState>
     </Screen>
   );
