@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { DiscoverScreen } from '@features/discover';
@@ -16,6 +15,8 @@ import { useIsDark, usePalette } from '@shared/design';
 import { listenToOutside } from './incoming';
 import { MainTabs } from './MainTabs';
 import { ScreenGuard } from './ScreenGuard';
+import { ScreenStatusBar } from './ScreenStatusBar';
+import { PAGE_OPTIONS, StackPage } from './StackPage';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -23,21 +24,19 @@ export function RootNavigator(): ReactElement {
   const { primary, page, surface, text, border } = usePalette();
   const colors = { ...DefaultTheme.colors, primary, background: page, card: surface, text, border };
   const isDark = useIsDark();
-  const [screen, setScreen] = useState<string | null>(null);
-  const isReady = screen !== null;
+  const [isReady, setReady] = useState(false);
   useEffect(() => (isReady ? listenToOutside() : undefined), [isReady]);
   return (
     <NavigationContainer
       ref={rootNavigation}
       theme={{ ...DefaultTheme, dark: isDark, colors }}
       documentTitle={{ enabled: false }}
-      onReady={() => setScreen('Map')}
-      onStateChange={() => setScreen(rootNavigation.getCurrentRoute()?.name ?? 'Map')}
+      onReady={() => setReady(true)}
     >
-      <StatusBar style={isDark || (isReady && screen !== 'Map') ? 'light' : 'dark'} />
+      <ScreenStatusBar />
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+        screenOptions={{ ...PAGE_OPTIONS, headerShown: false }}
+        screenLayout={({ children }) => <StackPage><ScreenGuard>{children}</ScreenGuard></StackPage>}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Planner" component={PlannerScreen} />

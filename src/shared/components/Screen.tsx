@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, target, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -56,10 +57,10 @@ export function Screen({
               onBack && !footer && { paddingBottom: bottom + space.lg },
             ]}
           >
-            {children}
+            <Deferred>{children}</Deferred>
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}><Deferred>{children}</Deferred></View>
         )}
         {footer ? <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View> : null}
       </KeyboardAvoidingView>

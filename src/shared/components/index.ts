@@ -2,6 +2,7 @@ export { Busy } from './Busy';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { Deferred } from './Deferred';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { FigureRow } from './FigureRow';

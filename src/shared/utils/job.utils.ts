@@ -3,6 +3,10 @@ import { Problem } from '@core/model';
 
 const SLICE_MS = 16;
 
+/** Resolves once the screen shows what was just set, such as a busy button. Only for what a tap sets off. */
+export const afterNextFrame = (): Promise<void> =>
+  new Promise((resume) => requestAnimationFrame(() => setTimeout(resume)));
+
 export interface JobOptions {
   signal?: AbortSignal;
   onProgress?: (share: number) => void;

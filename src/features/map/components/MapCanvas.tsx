@@ -10,6 +10,7 @@ import {
 
 import { distanceBetween } from '@core/geometry';
 import type { LatLon, Waypoint } from '@core/model';
+import { Deferred } from '@shared/components';
 import { demoBackdrop } from '@shared/demo';
 
 import { DirectionMarks } from './DirectionMarks';
@@ -99,7 +100,7 @@ export function MapCanvas({
 
   return (
     <View style={[styles.canvas, { backgroundColor: colors.land }, style]} onLayout={handleLayout}>
-      <MapSurface
+      <Deferred><MapSurface
         mapStyle={mapStyle}
         move={move}
         onPress={(place) => {
@@ -133,7 +134,7 @@ export function MapCanvas({
         {rider && !isFollowed ? (
           <RiderOnMap rider={rider} mapBearingDeg={move?.bearing ?? restingBearingDeg} />
         ) : null}
-      </MapSurface>
+      </MapSurface></Deferred>
       {isFollowed ? (
         <FollowedRider rider={rider} mapBearingDeg={move.bearing} padding={move.padding} />
       ) : null}

@@ -16,6 +16,7 @@ import type { MapPose, MapSurfaceProps } from '../types';
 import { openingOf } from '../utils/camera.utils';
 
 const STORED = 'stored://';
+const REMOVE_AFTER_MS = 300;
 
 maplibre.setWorkerUrl('/maplibre/worker.js');
 // Keeps the worker alive between maps: it could not be loaded again without a connection.
@@ -40,6 +41,11 @@ function poseOf(map: maplibre.Map): MapPose {
   };
 }
 
+/** Giving up the graphics context takes several frames, which the next screen should not wait for. */
+function removeLater(map: maplibre.Map): void {
+  map.remove = () => void setTimeout(() => maplibre.Map.prototype.remove.call(map), REMOVE_AFTER_MS);
+}
+
 export function MapSurface({
   mapStyle,
   move,
@@ -56,6 +62,7 @@ export function MapSurface({
 
   const handleMap = useCallback((ref: { getMap(): maplibre.Map } | null): void => {
     const created = ref?.getMap() ?? null;
+    if (created) removeLater(created);
     created?.touchZoomRotate.disableRotation();
     created?.keyboard.disableRotation();
     // Browser tests ask the map what it has drawn.

@@ -1,8 +1,10 @@
 import type { Route } from '@core/model';
 import { startRide } from '@features/ride';
 import { stopSearching } from '@features/routing';
+import { afterNextFrame } from '@shared/utils';
 
-export function setOff(route: Route, isSimulated: boolean): Promise<void> {
+export async function setOff(route: Route, isSimulated: boolean): Promise<void> {
   stopSearching();
-  return startRide(route, { isSimulated });
+  await afterNextFrame();
+  await startRide(route, { isSimulated });
 }
