@@ -36,7 +36,11 @@ export function RootNavigator(): ReactElement {
       <ScreenStatusBar />
       <Stack.Navigator
         screenOptions={{ ...PAGE_OPTIONS, headerShown: false }}
-        screenLayout={({ children }) => <StackPage><ScreenGuard>{children}</ScreenGuard></StackPage>}
+        screenLayout={({ children }) => (
+          <StackPage>
+            <ScreenGuard>{children}</ScreenGuard>
+          </StackPage>
+        )}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Planner" component={PlannerScreen} />

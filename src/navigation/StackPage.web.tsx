@@ -7,7 +7,13 @@ import type { PropsWithChildren, ReactElement } from 'react';
  */
 export function StackPage({ children }: PropsWithChildren): ReactElement {
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
-  return <div style={{ position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', contentVisibility }}>{children}</div>;
+  return (
+    <div
+      style={{ position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', contentVisibility }}
+    >
+      {children}
+    </div>
+  );
 }
 
 export const PAGE_OPTIONS = { presentation: 'transparentModal' };

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { space } from '@shared/design';
+import { space, usePalette } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { Text } from './Text';
@@ -14,7 +13,7 @@ interface BusyProps {
 export function Busy({ text = t('common.loading') }: BusyProps): ReactElement {
   return (
     <View style={styles.row}>
-      <ActivityIndicator size={20} aria-label={text} />
+      <ActivityIndicator color={usePalette().primary} aria-label={text} />
       <Text variant="label" color="textMuted" style={styles.text}>
         {text}
       </Text>

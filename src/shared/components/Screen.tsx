@@ -60,7 +60,9 @@ export function Screen({
             <Deferred>{children}</Deferred>
           </ScrollView>
         ) : (
-          <View style={styles.fill}><Deferred>{children}</Deferred></View>
+          <View style={styles.fill}>
+            <Deferred>{children}</Deferred>
+          </View>
         )}
         {footer ? <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View> : null}
       </KeyboardAvoidingView>

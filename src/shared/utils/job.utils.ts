@@ -2,6 +2,8 @@ import type { Job } from '@core/job';
 import { Problem } from '@core/model';
 
 const SLICE_MS = 16;
+/** The first slice delays the answer to the tap that began the job. */
+const FIRST_SLICE_MS = 2;
 
 /** Resolves once the screen shows what was just set, such as a busy button. Only for what a tap sets off. */
 export const afterNextFrame = (): Promise<void> =>
@@ -21,9 +23,9 @@ export async function runInSlices<Result>(
   { signal, onProgress }: JobOptions = {},
 ): Promise<Result> {
   let share: number | undefined;
-  for (;;) {
+  for (let sliceMs = FIRST_SLICE_MS; ; sliceMs = SLICE_MS) {
     if (signal?.aborted) throw new Problem('problem.cancelled');
-    const sliceEnd = performance.now() + SLICE_MS;
+    const sliceEnd = performance.now() + sliceMs;
     do {
       const step = job.next();
       if (step.done) return step.value;

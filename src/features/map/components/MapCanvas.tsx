@@ -100,41 +100,43 @@ export function MapCanvas({
 
   return (
     <View style={[styles.canvas, { backgroundColor: colors.land }, style]} onLayout={handleLayout}>
-      <Deferred><MapSurface
-        mapStyle={mapStyle}
-        move={move}
-        onPress={(place) => {
-          setTapped(null);
-          onPress?.(place);
-        }}
-        onLongPress={onLongPress}
-        onUserMove={() => {
-          if (move) setRestingBearingDeg(move.bearing);
-          letGo();
-          onUserMove?.();
-        }}
-        onSettle={handleSettle}
-      >
-        <MapSource id="backdrop" geoJson={backdropData} layers={backdrop} />
-        <RouteLines {...lines} />
-        <Landmarks
-          waypoints={route?.waypoints}
-          places={places}
-          pose={pose}
-          onPressWaypoint={setTapped}
-          onPressPlace={onPressPin}
-        />
-        {route && !lines.isRiding ? <DirectionMarks path={route} /> : null}
-        {routePins.map((pin) => (
-          <PinMarker key={pin.id} pin={pin} />
-        ))}
-        {pins.map((pin) => (
-          <PinMarker key={pin.id} pin={pin} onPress={onPressPin} />
-        ))}
-        {rider && !isFollowed ? (
-          <RiderOnMap rider={rider} mapBearingDeg={move?.bearing ?? restingBearingDeg} />
-        ) : null}
-      </MapSurface></Deferred>
+      <Deferred>
+        <MapSurface
+          mapStyle={mapStyle}
+          move={move}
+          onPress={(place) => {
+            setTapped(null);
+            onPress?.(place);
+          }}
+          onLongPress={onLongPress}
+          onUserMove={() => {
+            if (move) setRestingBearingDeg(move.bearing);
+            letGo();
+            onUserMove?.();
+          }}
+          onSettle={handleSettle}
+        >
+          <MapSource id="backdrop" geoJson={backdropData} layers={backdrop} />
+          <RouteLines {...lines} />
+          <Landmarks
+            waypoints={route?.waypoints}
+            places={places}
+            pose={pose}
+            onPressWaypoint={setTapped}
+            onPressPlace={onPressPin}
+          />
+          {route && !lines.isRiding ? <DirectionMarks path={route} /> : null}
+          {routePins.map((pin) => (
+            <PinMarker key={pin.id} pin={pin} />
+          ))}
+          {pins.map((pin) => (
+            <PinMarker key={pin.id} pin={pin} onPress={onPressPin} />
+          ))}
+          {rider && !isFollowed ? (
+            <RiderOnMap rider={rider} mapBearingDeg={move?.bearing ?? restingBearingDeg} />
+          ) : null}
+        </MapSurface>
+      </Deferred>
       {isFollowed ? (
         <FollowedRider rider={rider} mapBearingDeg={move.bearing} padding={move.padding} />
       ) : null}

@@ -43,7 +43,10 @@ function poseOf(map: maplibre.Map): MapPose {
 
 /** Giving up the graphics context takes several frames, which the next screen should not wait for. */
 function removeLater(map: maplibre.Map): void {
-  map.remove = () => void setTimeout(() => maplibre.Map.prototype.remove.call(map), REMOVE_AFTER_MS);
+  map.remove = () => {
+    Object.assign(map, { resize: () => map, redraw: () => map, triggerRepaint() {} });
+    setTimeout(() => maplibre.Map.prototype.remove.call(map), REMOVE_AFTER_MS);
+  };
 }
 
 export function MapSurface({

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { Units } from '@core/model';
 import {
@@ -29,6 +29,7 @@ export const measuresIn = (units: Units): Measures => ({
 
 /** Writes figures in the rider's units. */
 export function useMeasures(): Measures {
-  const units = usePreferences((settings) => settings.units);
+  // Every open screen follows a change, which the control that made it should not wait for.
+  const units = useDeferredValue(usePreferences((settings) => settings.units));
   return useMemo(() => measuresIn(units), [units]);
 }
