@@ -10,4 +10,12 @@ config.cacheVersion = JSON.stringify([
     .sort(),
 ]);
 
+// The package's `browser` and `react-native` fields redirect this to files that its `exports` lack, which
+// Metro warns about. These are the files that both mean.
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name !== '@exodus/bytes/utf16.js') return context.resolveRequest(context, name, platform);
+  const twin = platform === 'web' ? 'browser' : 'native';
+  return { type: 'sourceFile', filePath: require.resolve(name).replace(/node\.js$/, `${twin}.js`) };
+};
+
 module.exports = config;

@@ -4,10 +4,10 @@ import { type Address, type Route, type RoutePoint } from '@core/model';
 import { reverseRoute, takeStages } from '@core/route';
 import { recalculateReversed } from '@features/planner';
 import { routeVia } from '@features/ride';
-import { offerRoute, planningFailure, selectOfferedRoute, stopSearching, useOffer } from '@features/routing';
-import { showToast } from '@shared/components';
+import { offerRoute, selectOfferedRoute, stopSearching, useOffer } from '@features/routing';
 import { t } from '@shared/i18n';
 import { port } from '@shared/ports';
+import { attempt } from '@shared/savedList';
 import { newStamp, runInSlices } from '@shared/utils';
 
 interface RouteEdit {
@@ -22,22 +22,19 @@ const offeredId = (): string | undefined => selectOfferedRoute(useOffer.getState
 
 /** Offers what `derive` makes of the route. A new route has a new id, so a saved one is never altered. */
 async function replaceOffered(derive: () => Promise<Route>): Promise<void> {
-  if (useRouteEdit.getState().isBusy) return;
   const sourceId = offeredId();
-  stopSearching();
-  useRouteEdit.setState({ isBusy: true });
-  try {
-    const derived = await derive();
-    if (offeredId() === sourceId) offerRoute(derived);
-  } catch (error) {
-    const retry = (): void => void (offeredId() === sourceId && replaceOffered(derive));
-    showToast(planningFailure(error), {
-      isError: true,
-      action: { label: t('common.retry'), onPress: retry },
-    });
-  } finally {
-    useRouteEdit.setState({ isBusy: false });
-  }
+  await attempt(t('routing.unavailable'), async () => {
+    // A Retry may come after the rider has gone on to another route.
+    if (useRouteEdit.getState().isBusy || offeredId() !== sourceId) return;
+    stopSearching();
+    useRouteEdit.setState({ isBusy: true });
+    try {
+      const derived = await derive();
+      if (offeredId() === sourceId) offerRoute(derived);
+    } finally {
+      useRouteEdit.setState({ isBusy: false });
+    }
+  });
 }
 
 export const chooseStages = (tour: Route, first: number, last: number): Promise<void> =>
