@@ -1,23 +1,69 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Units } from '@core/model';
 import { useMeasures } from '@features/preferences';
 import { Text } from '@shared/components';
 import { space, themedStyles } from '@shared/design';
-import { clockText, distanceQuantity, speedQuantity, t } from '@shared/i18n';
+import {
+  clockText,
+  distanceQuantity,
+  durationText,
+  numberText,
+  quantityText,
+  speedQuantity,
+  t,
+} from '@shared/i18n';
 
 import { useIsCompact } from '../hooks/useIsCompact';
+import { useSeen } from '../hooks/useSeen';
+import type { RideView } from '../services/rideRunner.types';
+import { arrivalMsOf } from '../services/sign.utils';
 
 const UNKNOWN = '–';
 
+type Reading = Record<'value' | 'caption' | 'label', string>;
+
+type Gauge = (view: RideView, units: Units) => Reading;
+
+const speedOf: Gauge = ({ rider, isWeakSignal, speedMps }, units) => {
+  const speed = speedQuantity(speedMps, units);
+  return rider && !isWeakSignal
+    ? { value: speed.value, caption: speed.unit, label: t('ride.speedIs', { speed: quantityText(speed) }) }
+    : { value: UNKNOWN, caption: speed.unit, label: t('ride.speedUnknown') };
+};
+
+/** On arrival nothing is left, so distance and time tell of the ride instead. */
+const distanceOf: Gauge = ({ hasArrived, distanceM, leftM }, units) => {
+  const distance = distanceQuantity(hasArrived ? distanceM : leftM, units);
+  const key = hasArrived ? 'ride.ridden' : 'ride.left';
+  const label = t(key, { distance: quantityText(distance) });
+  return { value: distance.value, caption: t(key, { distance: distance.unit }), label };
+};
+
+const timeOf: Gauge = (view) => {
+  if (view.hasArrived) {
+    const label = `${t('history.movingTime')} ${durationText(view.movingTimeS)}`;
+    return { value: numberText(view.movingTimeS / 60), caption: t('ride.minutes'), label };
+  }
+  const clock = clockText(arrivalMsOf(view));
+  // "PM" does not fit beside the digits.
+  const [value, ...dayPeriod] = clock.split(/\s/);
+  return {
+    value,
+    caption: [...dayPeriod, t('ride.arrival')].join(' '),
+    label: t('ride.arrivalAt', { clock }),
+  };
+};
+
 interface DialProps {
-  value: string;
-  caption: string;
-  label: string;
+  gauge: Gauge;
 }
 
-function Dial({ value, caption, label }: DialProps): ReactElement {
+function Dial({ gauge }: DialProps): ReactElement {
   const styles = useStyles();
+  const { units } = useMeasures();
+  const { value, caption, label } = useSeen((view) => gauge(view, units));
   return (
     <View accessible role="group" aria-label={label} style={styles.dial}>
       <Text variant="figure" maxScale={useIsCompact() ? 1 : undefined} style={styles.digits}>
@@ -30,47 +76,23 @@ function Dial({ value, caption, label }: DialProps): ReactElement {
   );
 }
 
-interface BikeComputerProps {
-  speedMps: number | null;
-  leftM: number;
-  arrivalMs: number;
-}
-
-export function BikeComputer({ speedMps, leftM, arrivalMs }: BikeComputerProps): ReactElement {
+export function BikeComputer(): ReactElement {
   const styles = useStyles();
-  const { units, speed, distance } = useMeasures();
-  const pace = speedQuantity(speedMps ?? 0, units);
-  const left = distanceQuantity(leftM, units);
-  const clock = clockText(arrivalMs);
-  // "PM" does not fit beside the digits.
-  const [digits, ...dayPeriod] = clock.split(/\s/);
   return (
     <View style={styles.row}>
-      <Dial
-        value={speedMps === null ? UNKNOWN : pace.value}
-        caption={pace.unit}
-        label={speedMps === null ? t('ride.speedUnknown') : t('ride.speedIs', { speed: speed(speedMps) })}
-      />
+      <Dial gauge={speedOf} />
       <View style={styles.divider} />
-      <Dial
-        value={left.value}
-        caption={t('ride.left', { distance: left.unit })}
-        label={t('ride.left', { distance: distance(leftM) })}
-      />
+      <Dial gauge={distanceOf} />
       <View style={styles.divider} />
-      <Dial
-        value={digits}
-        caption={[...dayPeriod, t('ride.arrival')].join(' ')}
-        label={t('ride.arrivalAt', { clock })}
-      />
+      <Dial gauge={timeOf} />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row' },
-  // Equal columns keep a figure in its place when it gains a digit.
-  dial: { flexGrow: 1, flexShrink: 0, minWidth: '24%', alignItems: 'center' },
+  // Wider than their usual figures, so that one stays in its place when another gains a digit.
+  dial: { flexGrow: 1, flexShrink: 0, minWidth: '28%', alignItems: 'center' },
   divider: { width: 1, marginVertical: space.xs, backgroundColor: palette.border },
   digits: { fontVariant: ['tabular-nums'] },
 }));

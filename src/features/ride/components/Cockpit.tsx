@@ -9,24 +9,17 @@ import { t } from '@shared/i18n';
 import { CueCard } from './CueCard';
 import { Dashboard } from './Dashboard';
 import { RideMap } from './RideMap';
-import { RideNotice } from './RideNotice';
 import { RidePanels } from './RidePanels';
 import { RideTags } from './RideTags';
-import { useFollowCamera } from '../hooks/useFollowCamera';
+import { useFollowing } from '../hooks/useFollowing';
 import { useHeight } from '../hooks/useHeight';
-import { useRideNotice } from '../hooks/useRideNotice';
-import type { RideView } from '../services/rideRunner.types';
 import type { Panel } from '../types';
 
-interface CockpitProps {
-  view: RideView;
-}
-
-export function Cockpit({ view }: CockpitProps): ReactElement {
+/** Lays out the riding screen. Each part follows the ride by itself, so a fix does not draw this again. */
+export function Cockpit(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { camera, letGo, recentre } = useFollowCamera(view);
-  const notice = useRideNotice(view);
+  const { isFollowing, letGo, recentre } = useFollowing();
   const [panel, setPanel] = useState<Panel | null>(null);
   const [cueHeight, onCueLayout] = useHeight();
   const [dashboardHeight, onDashboardLayout] = useHeight();
@@ -34,48 +27,46 @@ export function Cockpit({ view }: CockpitProps): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <RideMap
-        view={view}
-        camera={camera}
-        padding={{ top: edges.top + cueHeight, bottom: edges.bottom + dashboardHeight }}
-        onUserMove={letGo}
-      />
-      <View style={[styles.overlay, edges]} aria-hidden={panel === 'stops'}>
-        <View onLayout={onCueLayout}>
-          <CueCard view={view} />
-        </View>
-        <View style={styles.between}>
-          <View style={styles.facts}>
-            {notice ? <RideNotice {...notice} /> : null}
-            <RideTags view={view} />
+      <View style={styles.screen} aria-hidden={panel === 'stops'}>
+        <RideMap
+          isFollowing={isFollowing}
+          padding={{ top: edges.top + cueHeight, bottom: edges.bottom + dashboardHeight }}
+          onUserMove={letGo}
+        />
+        <View style={[styles.overlay, edges]}>
+          <View onLayout={onCueLayout}>
+            <CueCard />
           </View>
-          <View style={styles.buttons}>
-            {camera ? null : (
+          <View style={styles.between}>
+            <RideTags />
+            <View style={styles.buttons}>
+              {isFollowing ? null : (
+                <IconButton
+                  icon="crosshairs-gps"
+                  label={t('ride.recentre')}
+                  color="onAccent"
+                  variant="floating"
+                  isLarge
+                  onPress={recentre}
+                  style={[styles.round, styles.recentre]}
+                />
+              )}
               <IconButton
-                icon="navigation"
-                label={t('ride.recentre')}
-                color="accent"
+                icon="dots-horizontal"
+                label={t('ride.menu')}
                 variant="floating"
                 isLarge
-                onPress={recentre}
+                onPress={() => setPanel('menu')}
                 style={styles.round}
               />
-            )}
-            <IconButton
-              icon="dots-horizontal"
-              label={t('ride.menu')}
-              variant="floating"
-              isLarge
-              onPress={() => setPanel('menu')}
-              style={styles.round}
-            />
+            </View>
+          </View>
+          <View onLayout={onDashboardLayout}>
+            <Dashboard />
           </View>
         </View>
-        <View onLayout={onDashboardLayout}>
-          <Dashboard view={view} />
-        </View>
       </View>
-      <RidePanels panel={panel} view={view} onChange={setPanel} />
+      <RidePanels panel={panel} onChange={setPanel} />
     </View>
   );
 }
@@ -90,7 +81,7 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'box-none',
   },
   between: { flex: 1, pointerEvents: 'box-none' },
-  facts: { gap: space.sm, pointerEvents: 'box-none' },
   buttons: { position: 'absolute', right: 0, bottom: 0, gap: space.sm },
   round: { borderRadius: radius.pill, borderWidth: 1, borderColor: palette.outline },
+  recentre: { borderColor: palette.accent, backgroundColor: palette.accent },
 }));

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Instruction } from '@core/model';
+import type { Instruction, Units } from '@core/model';
 import { useMeasures } from '@features/preferences';
 import { Icon, type IconName } from '@shared/components';
 import type { PaletteColor } from '@shared/design';
-import { t } from '@shared/i18n';
-import { useIsOnline } from '@shared/network';
+import { type Quantity, t } from '@shared/i18n';
 
 import { Signboard } from './Signboard';
 import { SignStrip } from './SignStrip';
 import { TurnIcon } from './TurnIcon';
+import { useSeen } from '../hooks/useSeen';
 import type { RideView } from '../services/rideRunner.types';
 import { type Sign, signOf, wordsOf } from '../services/sign.utils';
 import { instructionText } from '../services/spokenText';
@@ -33,24 +33,44 @@ function streetOf(instruction: Instruction): string {
   return type === 'roundabout' && exit ? t('ride.exit', { exit }) : instructionText(instruction);
 }
 
-interface CueCardProps {
-  view: RideView;
+/** Further ahead, the turn after the next would only distract. */
+const THEN_WITHIN_M = 300;
+const ARROW_STEP_DEG = 5;
+
+/** Flat and rounded, so that most fixes leave it as it is. */
+type Cue = Record<'headline' | 'detail', string> &
+  (
+    | ({ kind: 'turn'; instruction: Instruction; following: Instruction | null } & Quantity)
+    | ({ kind: 'offRoute'; direction: string; turnDeg: number; isRerouting: boolean } & Quantity)
+    | { kind: StateKind }
+  );
+
+function cueOf(view: RideView, units: Units): Cue {
+  const sign = signOf(view, units);
+  const words = wordsOf(sign);
+  if (sign.kind === 'turn') {
+    const following = view.next && view.next.inM <= THEN_WITHIN_M ? view.following : null;
+    return { ...words, ...sign.distance, kind: sign.kind, instruction: sign.instruction, following };
+  }
+  if (sign.kind !== 'offRoute') return { ...words, kind: sign.kind };
+  const { kind, direction, distance } = sign;
+  const turnDeg = ARROW_STEP_DEG * Math.round(sign.turnDeg / ARROW_STEP_DEG);
+  return { ...words, ...distance, kind, direction, turnDeg, isRerouting: view.state === 'rerouting' };
 }
 
-export function CueCard({ view }: CueCardProps): ReactElement {
-  const sign = signOf(view, useMeasures().units);
-  const isOnline = useIsOnline();
-  const { headline, detail } = wordsOf(sign);
-  const label = `${headline}, ${detail}`;
-  const { following } = view;
+export function CueCard(): ReactElement {
+  const { units } = useMeasures();
+  const cue = useSeen((view) => cueOf(view, units));
+  const label = `${cue.headline}, ${cue.detail}`;
 
-  if (sign.kind === 'turn') {
+  if (cue.kind === 'turn') {
+    const { instruction, following } = cue;
     return (
       <Signboard
         ground="cue"
-        symbol={(size) => <TurnIcon instruction={sign.instruction} size={size} color="white" />}
-        headline={sign.distance}
-        detail={streetOf(sign.instruction)}
+        symbol={(size) => <TurnIcon instruction={instruction} size={size} color="white" />}
+        headline={cue}
+        detail={streetOf(instruction)}
         label={label}
       >
         {following ? (
@@ -65,37 +85,35 @@ export function CueCard({ view }: CueCardProps): ReactElement {
     );
   }
 
-  if (sign.kind === 'offRoute') {
-    const isRerouting = view.state === 'rerouting';
-    const icon = isRerouting ? 'sync' : isOnline ? 'map-marker-path' : 'cloud-off-outline';
+  if (cue.kind === 'offRoute') {
     return (
       <Signboard
         ground="offRoute"
         symbol={(size) => (
-          <View style={{ transform: [{ rotate: `${Math.round(sign.turnDeg)}deg` }] }}>
+          <View style={{ transform: [{ rotate: `${cue.turnDeg}deg` }] }}>
             <Icon name="arrow-up-circle" size={size} color="white" />
           </View>
         )}
-        headline={sign.distance}
-        detail={sign.title}
+        headline={cue}
+        detail={cue.headline}
         label={label}
       >
         <SignStrip
-          symbol={<Icon name={icon} color="white" />}
-          text={isRerouting ? t('ride.rerouting') : sign.direction}
+          symbol={<Icon name={cue.isRerouting ? 'sync' : 'map-marker-path'} color="white" />}
+          text={cue.isRerouting ? t('ride.rerouting') : cue.direction}
         />
       </Signboard>
     );
   }
 
-  const { icon, ground, ink } = STATES[sign.kind];
+  const { icon, ground, ink } = STATES[cue.kind];
   return (
     <Signboard
       ground={ground}
       ink={ink}
       symbol={(size) => <Icon name={icon} size={size} color={ink} />}
-      headline={headline}
-      detail={detail}
+      headline={cue.headline}
+      detail={cue.detail}
       label={label}
     />
   );

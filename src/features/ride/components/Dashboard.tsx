@@ -6,43 +6,56 @@ import { radius, space, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { BikeComputer } from './BikeComputer';
+import { RideNotice } from './RideNotice';
 import { SimulationControls } from './SimulationControls';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useRideNotice } from '../hooks/useRideNotice';
+import { useSeen } from '../hooks/useSeen';
 import { currentSession } from '../services/currentRide.service';
 import { stopRide } from '../services/rideCommands.service';
-import type { RideView } from '../services/rideRunner.types';
-import { arrivalMsOf, isPausedByHand } from '../services/sign.utils';
+import { isPausedByHand } from '../services/sign.utils';
 import { useRide } from '../store/rideStore';
 
-interface DashboardProps {
-  view: RideView;
+/** The climb's figures are no finer than this. */
+const CLIMB_STEP_M = 10;
+
+function Climb(): ReactElement | null {
+  const { isShown, ...place } = useSeen((view) => ({
+    isShown: view.route.climbs.length > 0 && view.next !== null && !view.wayBack && !isPausedByHand(view),
+    route: view.route,
+    progressM: CLIMB_STEP_M * Math.round(view.progressM / CLIMB_STEP_M),
+  }));
+  return isShown ? <NextClimb {...place} /> : null;
 }
 
-function MainControl({ view }: DashboardProps): ReactElement | null {
+function MainControl(): ReactElement | null {
   const rate = useRide((ride) => ride.simulationRate);
-  if (isPausedByHand(view)) {
+  const { isPaused, hasArrived, canLeave } = useSeen((view) => ({
+    isPaused: isPausedByHand(view),
+    hasArrived: view.hasArrived,
+    canLeave: !view.wayBack,
+  }));
+  if (isPaused) {
     const resume = (): void => void currentSession()?.runner.resume();
     return <Button label={t('ride.resume')} icon="play" variant="riding" isLarge onPress={resume} />;
   }
-  if (view.hasArrived) {
+  if (hasArrived) {
     return <Button label={t('ride.finish')} icon="check" variant="riding" isLarge onPress={stopRide} />;
   }
-  return rate ? <SimulationControls rate={rate} canLeave={!view.wayBack} /> : null;
+  return rate ? <SimulationControls rate={rate} canLeave={canLeave} /> : null;
 }
 
-/** The card at the bottom of the riding screen. */
-export function Dashboard({ view }: DashboardProps): ReactElement {
-  const { route, rider, progressM, speedMps, leftM, isWeakSignal, wayBack, hasArrived } = view;
+/** The card at the bottom of the riding screen. Notices stand in it, so that none covers the road ahead. */
+export function Dashboard(): ReactElement {
   const styles = useStyles();
-  const isOnLine = rider && !wayBack && !hasArrived && !isPausedByHand(view);
+  const notice = useRideNotice();
+  const hasRoomForClimb = !useIsCompact() || !notice;
   return (
     <Card isFloating style={styles.card}>
-      {isOnLine ? <NextClimb route={route} progressM={progressM} /> : null}
-      <BikeComputer
-        speedMps={rider && !isWeakSignal ? speedMps : null}
-        leftM={leftM}
-        arrivalMs={arrivalMsOf(view)}
-      />
-      <MainControl view={view} />
+      {notice ? <RideNotice {...notice} /> : null}
+      {hasRoomForClimb ? <Climb /> : null}
+      <BikeComputer />
+      <MainControl />
     </Card>
   );
 }

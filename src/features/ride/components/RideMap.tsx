@@ -1,25 +1,31 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { type MapCamera, MapCanvas, type MapLine, type MapPadding } from '@features/map';
+import { bearingAt, lineOf, pointAt } from '@core/geometry';
+import { type MapCamera, MapCanvas, type MapPadding } from '@features/map';
 import { usePlacePins } from '@features/pois';
 
-import type { RideView } from '../services/rideRunner.types';
+import { useSeen } from '../hooks/useSeen';
+import { useWayBackLine } from '../hooks/useWayBackLine';
+import { stepMsAt } from '../services/simulation.service';
+import { useRide } from '../store/rideStore';
 
 interface RideMapProps {
-  view: RideView;
-  camera: MapCamera | null;
+  isFollowing: boolean;
   padding: MapPadding;
   onUserMove: () => void;
 }
 
-export function RideMap({ view, ...canvas }: RideMapProps): ReactElement {
-  const { route, progressM, rider, wayBack } = view;
-  const lines = useMemo(
-    (): MapLine[] =>
-      rider && wayBack
-        ? [{ id: 'wayBack', path: { points: [rider, wayBack.point], gaps: [] }, color: 'pinEnd' }]
-        : [],
-    [rider, wayBack],
+/** Track-up. Each move lasts until the next fix is due, so the map glides. */
+export function RideMap({ isFollowing, ...canvas }: RideMapProps): ReactElement {
+  const { route, progressM, rider, wayBack } = useSeen((view) => view);
+  const glideMs = stepMsAt(useRide((ride) => ride.simulationRate) ?? 1);
+  const line = lineOf(route);
+  const { lat, lon } = rider ?? pointAt(line, progressM);
+  const bearingDeg = rider?.courseDeg ?? bearingAt(line, progressM);
+  const camera = useMemo(
+    (): MapCamera | null =>
+      isFollowing ? { kind: 'follow', center: { lat, lon }, bearingDeg, glideMs } : null,
+    [isFollowing, lat, lon, bearingDeg, glideMs],
   );
   return (
     <MapCanvas
@@ -27,7 +33,8 @@ export function RideMap({ view, ...canvas }: RideMapProps): ReactElement {
       isRiding
       progressM={progressM}
       rider={rider}
-      lines={lines}
+      camera={camera}
+      lines={useWayBackLine(rider, wayBack?.point)}
       places={usePlacePins(route)}
       {...canvas}
     />

@@ -10,7 +10,8 @@ import { port } from '@shared/ports';
 
 import { MenuTile } from './MenuTile';
 import { useIsForegroundOnly } from '../hooks/useRideNotice';
-import type { RideRunner, RideView } from '../services/rideRunner.types';
+import { useSeen } from '../hooks/useSeen';
+import type { RideRunner } from '../services/rideRunner.types';
 import { isPausedByHand } from '../services/sign.utils';
 import type { Panel } from '../types';
 
@@ -18,17 +19,16 @@ const HEIGHT_DP = 420;
 const ROW_DP = 80;
 
 interface RideMenuProps {
-  view: RideView;
   runner: RideRunner;
   onChoose: (panel: Panel | null) => void;
 }
 
-export function RideMenu({ view, runner, onChoose }: RideMenuProps): ReactElement {
+export function RideMenu({ runner, onChoose }: RideMenuProps): ReactElement {
   const navigation = useNavigation();
   const hasVoice = usePreferences((settings) => settings.voice);
   const isForegroundOnly = useIsForegroundOnly();
-  const isPaused = isPausedByHand(view);
-  const hasStop = view.pointsAhead.some(({ kind }) => kind === 'stop');
+  const isPaused = useSeen(isPausedByHand);
+  const hasStop = useSeen((view) => view.pointsAhead.some(({ kind }) => kind === 'stop'));
   const wantedDp =
     HEIGHT_DP + useSafeAreaInsets().bottom + ROW_DP * (Number(hasStop) + Number(isForegroundOnly));
   const heightPct = Math.min(92, Math.ceil((100 * wantedDp) / useWindowDimensions().height));

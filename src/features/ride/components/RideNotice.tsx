@@ -1,21 +1,33 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton, Text } from '@shared/components';
-import { radius, shadow, space, themedStyles } from '@shared/design';
+import { Icon, IconButton, Text, Touchable } from '@shared/components';
+import { radius, space, target, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import type { RideNoticeContent } from '../hooks/useRideNotice';
 
-/** Unlike a toast, it never covers the figures. */
-export function RideNotice({ text, action, onClose }: RideNoticeContent): ReactElement {
+export function RideNotice({ text, isWarning, action, onClose }: RideNoticeContent): ReactElement {
   const styles = useStyles();
   return (
-    <View role="alert" aria-live="polite" style={styles.notice}>
-      <Text variant="label" maxScale={1.2} style={styles.text}>
+    <View role="alert" aria-live="polite" style={[styles.notice, isWarning && styles.warning]}>
+      <Text variant="label" maxScale={useIsCompact() ? 1.05 : 1.3} style={styles.text}>
         {text}
       </Text>
-      {action ? <Button variant="text" isLarge style={styles.action} {...action} /> : null}
+      {action ? (
+        <Touchable
+          label={action.label}
+          disabled={action.isBusy}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Icon name={action.icon} color="accent" />
+          <Text variant="label" color="accent" maxScale={1}>
+            {action.label}
+          </Text>
+        </Touchable>
+      ) : null}
       {onClose && !action ? (
         <IconButton icon="close" label={t('common.close')} onPress={onClose} isLarge />
       ) : null}
@@ -25,15 +37,18 @@ export function RideNotice({ text, action, onClose }: RideNoticeContent): ReactE
 
 const useStyles = themedStyles((palette) => ({
   notice: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.surface,
-    ...shadow.floating,
+    borderRadius: radius.md,
+    backgroundColor: palette.accentTint,
   },
-  text: { flex: 1, paddingLeft: space.md, paddingVertical: space.sm },
-  action: { maxWidth: '50%', paddingHorizontal: space.md },
+  warning: { backgroundColor: palette.cautionTint },
+  text: { flex: 1, padding: space.xs, paddingLeft: space.md },
+  action: {
+    minWidth: target.riding,
+    minHeight: target.riding,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
 }));

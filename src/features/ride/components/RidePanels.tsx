@@ -3,16 +3,16 @@ import { type ReactElement, useCallback } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { PlacesSheet } from '@features/pois';
-import { WeatherAheadSheet } from '@features/weather';
 import { Dialog } from '@shared/components';
 import { t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
 
 import { RideMenu } from './RideMenu';
 import { StopsPanel } from './StopsPanel';
+import { WeatherPanel } from './WeatherPanel';
+import { useSeen } from '../hooks/useSeen';
 import { currentSession } from '../services/currentRide.service';
 import { stopRide } from '../services/rideCommands.service';
-import type { RideView } from '../services/rideRunner.types';
 import { useRide } from '../store/rideStore';
 import type { Panel } from '../types';
 
@@ -20,13 +20,13 @@ const getProgressM = (): number => useRide.getState().view?.progressM ?? 0;
 
 interface RidePanelsProps {
   panel: Panel | null;
-  view: RideView;
   onChange: (panel: Panel | null) => void;
 }
 
 /** The menu and all that it opens. Android's back button opens and closes them, and never leaves the ride. */
-export function RidePanels({ panel, view, onChange }: RidePanelsProps): ReactElement | null {
+export function RidePanels({ panel, onChange }: RidePanelsProps): ReactElement | null {
   const isOnline = useIsOnline();
+  const route = useSeen((view) => view.route);
   const close = useCallback(() => onChange(null), [onChange]);
 
   useFocusEffect(
@@ -47,15 +47,13 @@ export function RidePanels({ panel, view, onChange }: RidePanelsProps): ReactEle
 
   switch (panel) {
     case 'menu':
-      return <RideMenu view={view} runner={runner} onChoose={onChange} />;
+      return <RideMenu runner={runner} onChoose={onChange} />;
     case 'weather':
-      return (
-        <WeatherAheadSheet route={view.route} progressM={view.progressM} leftS={view.leftS} onClose={close} />
-      );
+      return <WeatherPanel onClose={close} />;
     case 'places':
       return (
         <PlacesSheet
-          route={view.route}
+          route={route}
           getProgressM={getProgressM}
           isRiding
           onAddVia={(place, alongM) => closeFor(runner.addVia(place, alongM))}
@@ -65,12 +63,7 @@ export function RidePanels({ panel, view, onChange }: RidePanelsProps): ReactEle
     case 'stops':
       return (
         <View style={StyleSheet.absoluteFill}>
-          <StopsPanel
-            pointsAhead={view.pointsAhead}
-            near={view.rider ?? undefined}
-            onApply={(points) => closeFor(runner.changeStops(points))}
-            onClose={close}
-          />
+          <StopsPanel onApply={(points) => closeFor(runner.changeStops(points))} onClose={close} />
         </View>
       );
     case 'home':

@@ -1,44 +1,60 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useMeasures } from '@features/preferences';
+import { type Measures, useMeasures } from '@features/preferences';
 import { Wrap } from '@shared/components';
 import { space } from '@shared/design';
 import { t } from '@shared/i18n';
+import { useIsOnline } from '@shared/network';
 
-import { Tag } from './Tag';
+import { Tag, type TagProps } from './Tag';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useSeen } from '../hooks/useSeen';
 import type { RideView } from '../services/rideRunner.types';
+import { isPausedByHand } from '../services/sign.utils';
 import { useRide } from '../store/rideStore';
 
-interface RideTagsProps {
-  view: RideView;
+/** The most pressing first. Off the line, distances along it would mislead. */
+function tagsOf(view: RideView, isOnline: boolean, { distance }: Measures): TagProps[] {
+  const { isWeakSignal, isAutoPaused, hasArrived, gapAhead, nextWaypoint, state, wayBack } = view;
+  if (isPausedByHand(view) || (hasArrived && state !== 'rerouting')) return [];
+  const tags: TagProps[] = [];
+  if (state === 'rerouting' && !wayBack) tags.push({ icon: 'sync', text: t('ride.rerouting') });
+  if (isWeakSignal) tags.push({ icon: 'satellite-variant', text: t('ride.weakSignal'), isCaution: true });
+  if (wayBack && !isOnline) tags.push({ icon: 'cloud-off-outline', text: t('ride.offline') });
+  if (isAutoPaused) tags.push({ icon: 'pause', text: t('ride.autoPaused') });
+  if (gapAhead && !wayBack) {
+    const text = t('ride.gapAhead', { across: distance(gapAhead.acrossM) });
+    const figure = t('ride.inDistance', { distance: distance(gapAhead.inM) });
+    tags.push({ icon: 'transit-skip', text, figure, isCaution: true });
+  }
+  if (nextWaypoint && !wayBack) {
+    const text = nextWaypoint.waypoint.name || t('ride.waypoint');
+    tags.push({ icon: 'flag-variant', text, figure: distance(nextWaypoint.inM) });
+  }
+  return tags;
 }
 
-export function RideTags({ view }: RideTagsProps): ReactElement {
-  const { distance } = useMeasures();
+interface RankedTagProps {
+  rank: number;
+}
+
+function RankedTag({ rank }: RankedTagProps): ReactElement | null {
+  const measures = useMeasures();
+  const isOnline = useIsOnline();
+  const tag = useSeen((view) => tagsOf(view, isOnline, measures).at(rank));
+  return tag ? <Tag {...tag} /> : null;
+}
+
+/** They float over the road ahead, so there are two at most, and one on a small phone. */
+export function RideTags(): ReactElement {
   const isSimulated = useRide((ride) => ride.simulationRate !== null);
-  const { isWeakSignal, isAutoPaused, hasArrived, gapAhead, nextWaypoint, state, wayBack } = view;
+  const isCompact = useIsCompact();
   return (
     <Wrap style={styles.tags}>
       {isSimulated ? <Tag icon="play-speed" text={t('ride.simulated')} isCaution /> : null}
-      {isWeakSignal ? <Tag icon="satellite-variant" text={t('ride.weakSignal')} isCaution /> : null}
-      {isAutoPaused && !hasArrived ? <Tag icon="pause" text={t('ride.autoPaused')} /> : null}
-      {state === 'rerouting' && !wayBack ? <Tag icon="sync" text={t('ride.rerouting')} /> : null}
-      {gapAhead && !wayBack ? (
-        <Tag
-          icon="dots-horizontal"
-          text={t('ride.gapAhead', { across: distance(gapAhead.acrossM) })}
-          figure={t('ride.inDistance', { distance: distance(gapAhead.inM) })}
-          isCaution
-        />
-      ) : null}
-      {nextWaypoint && !hasArrived ? (
-        <Tag
-          icon="map-marker-star"
-          text={nextWaypoint.waypoint.name || t('ride.waypoint')}
-          figure={distance(nextWaypoint.inM)}
-        />
-      ) : null}
+      <RankedTag rank={0} />
+      {isCompact ? null : <RankedTag rank={1} />}
     </Wrap>
   );
 }

@@ -1,24 +1,34 @@
 import { type ReactElement, useState } from 'react';
 
-import type { LatLon, RoutePoint } from '@core/model';
+import type { RoutePoint } from '@core/model';
 import { StopsEditor } from '@features/planner';
 import { Button, Notice, Screen } from '@shared/components';
 import { t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
 
+import { useSeen } from '../hooks/useSeen';
+import type { RideView } from '../services/rideRunner.types';
+import { useRide } from '../store/rideStore';
+
+/** A track's end has no address, and its coordinates would tell the rider nothing. */
+function namedDestinationOf({ pointsAhead }: RideView): RoutePoint {
+  const destination = pointsAhead[pointsAhead.length - 1];
+  return { ...destination, label: destination.label || t('ride.routeEnd') };
+}
+
 interface StopsPanelProps {
-  pointsAhead: RoutePoint[];
-  near?: LatLon;
   onApply: (points: RoutePoint[]) => void;
   onClose: () => void;
 }
 
-export function StopsPanel({ pointsAhead, near, onApply, onClose }: StopsPanelProps): ReactElement {
+export function StopsPanel({ onApply, onClose }: StopsPanelProps): ReactElement {
   const [edited, setEdited] = useState<RoutePoint[] | null>(null);
   // The place at opening, or every fix would start the address search again.
-  const [searchNear] = useState(near);
+  const [searchNear] = useState(useRide.getState().view?.rider);
   const isOnline = useIsOnline();
-  const points = edited ?? pointsAhead;
+  const stops = useSeen((view) => view.pointsAhead.slice(0, -1));
+  const destination = useSeen(namedDestinationOf);
+  const points = edited ?? [...stops, destination];
   return (
     <Screen
       title={t('ride.changeStops')}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -44,7 +44,11 @@ interface TurnIconProps {
 }
 
 /** Decoration: the text beside it carries the meaning for screen readers. */
-export function TurnIcon({ instruction: { type, side, exit }, size, color }: TurnIconProps): ReactElement {
+export const TurnIcon = memo(function TurnIcon({
+  instruction: { type, side, exit },
+  size,
+  color,
+}: TurnIconProps): ReactElement {
   const ink = usePalette()[color];
   if (type === 'stop') return <Icon name="map-marker" size={size} color={color} />;
   if (type === 'arrive') return <Icon name="flag-checkered" size={size} color={color} />;
@@ -82,7 +86,7 @@ export function TurnIcon({ instruction: { type, side, exit }, size, color }: Tur
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centre: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
