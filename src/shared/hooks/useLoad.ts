@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 export type Load<Value> = (signal: AbortSignal) => Promise<Value>;
 
@@ -29,7 +29,8 @@ export function useLoad<Value>(load: Load<Value> | null, revision: string | numb
     if (!load) return undefined;
     const controller = new AbortController();
     const settle = (result: Omit<Outcome<Value>, 'load' | 'run'>): void => {
-      if (!controller.signal.aborted) setOutcome({ load, run, ...result });
+      // What has arrived is rendered in slices, so that a tap meanwhile does not wait for it.
+      if (!controller.signal.aborted) startTransition(() => setOutcome({ load, run, ...result }));
     };
     load(controller.signal).then(
       (value) => settle({ status: 'ready', value }),

@@ -117,7 +117,7 @@ export function MapCanvas({
           onSettle={handleSettle}
         >
           <MapSource id="backdrop" geoJson={backdropData} layers={backdrop} />
-          <RouteLines {...lines} />
+          <RouteLines {...lines} view={pose?.bounds ?? null} />
           <Landmarks
             waypoints={route?.waypoints}
             places={places}

@@ -7,25 +7,6 @@ import { target } from '@shared/design';
 
 import type { MapSourceProps } from '../types';
 
-/** Longer texts go to the map's worker as a file, so that the page never stops to parse them. */
-const INLINE_CHARS = 500_000;
-const WORKER_READS_WITHIN_MS = 30_000;
-
-function useSourceData(geoJson: string): GeoJSON | string {
-  const data = useMemo(
-    () =>
-      geoJson.length > INLINE_CHARS
-        ? URL.createObjectURL(new Blob([geoJson]))
-        : (JSON.parse(geoJson) as GeoJSON),
-    [geoJson],
-  );
-  useEffect(() => {
-    if (typeof data !== 'string') return undefined;
-    return () => void setTimeout(() => URL.revokeObjectURL(data), WORKER_READS_WITHIN_MS);
-  }, [data]);
-  return data;
-}
-
 export const MapSource = memo(function MapSource({
   id,
   geoJson,
@@ -33,7 +14,7 @@ export const MapSource = memo(function MapSource({
   onPress,
 }: MapSourceProps): ReactElement {
   const map = useMap().current?.getMap();
-  const data = useSourceData(geoJson);
+  const data = useMemo((): GeoJSON => JSON.parse(geoJson), [geoJson]);
 
   useEffect(() => {
     if (!map || !onPress) return undefined;

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { lineOf } from '@core/geometry';
-import type { Route } from '@core/model';
+import type { Bounds, Path, Route } from '@core/model';
 import { usePalette } from '@shared/design';
 
 import { MapSource } from './MapSource';
@@ -11,6 +11,7 @@ import { useSteadyList } from '../hooks/useSteadyList';
 import { casedLine, lineLayers, otherRouteLayers, routeLayers } from '../services/appLayers.style';
 import type { MapLine } from '../types';
 import { NOTHING, pathsGeoJson, routeGeoJson, routeHeadAt } from '../utils/geoJson.utils';
+import { isLong } from '../utils/overview.utils';
 
 export interface RouteLinesProps {
   route?: Route | null;
@@ -31,7 +32,8 @@ export function RouteLines({
   otherRoutes = [],
   onPressRoute,
   lines = [],
-}: RouteLinesProps): ReactElement {
+  view,
+}: RouteLinesProps & { view: Bounds | null }): ReactElement {
   const palette = usePalette();
   const colors = useMapColors();
   const isCut = progressM !== undefined;
@@ -45,14 +47,20 @@ export function RouteLines({
     (one, other) => one.color === other.color && one.path.points === other.path.points,
   );
 
+  // Only a long line that is not being ridden is drawn anew for each view.
+  const viewFor = (paths: readonly Path[]): Bounds | null => (!isCut && paths.some(isLong) ? view : null);
+  const routeView = viewFor(shown ? [shown] : []);
+  const othersView = viewFor(others);
+  const extrasView = viewFor(extras.map(({ path }) => path));
+
   const routeData = useGeoJson(
-    useMemo(() => (shown ? () => routeGeoJson(shown, isCut) : null), [shown, isCut]),
+    useMemo(() => (shown ? () => routeGeoJson(shown, isCut, routeView) : null), [shown, isCut, routeView]),
   );
   const othersData = useGeoJson(
     useMemo(() => {
       const paths = others.map((path) => ({ path, properties: { id: path.id } }));
-      return paths.length ? () => pathsGeoJson(paths) : null;
-    }, [others]),
+      return paths.length ? () => pathsGeoJson(paths, othersView) : null;
+    }, [others, othersView]),
   );
   const extrasData = useGeoJson(
     useMemo(() => {
@@ -60,8 +68,8 @@ export function RouteLines({
         path,
         properties: { id, color: palette[color] },
       }));
-      return paths.length ? () => pathsGeoJson(paths) : null;
-    }, [extras, palette]),
+      return paths.length ? () => pathsGeoJson(paths, extrasView) : null;
+    }, [extras, extrasView, palette]),
   );
 
   const head = useMemo(

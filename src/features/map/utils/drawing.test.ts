@@ -96,7 +96,7 @@ describe('fitting a box', () => {
   });
 });
 
-test('a very long line is thinned, but keeps its corners, a turn back and a long halt', () => {
+test('a very long line is thinned for riding, but keeps its corners, a turn back and a long halt', () => {
   const corners = [
     [0, 0],
     [30_000, 0],
@@ -105,7 +105,8 @@ test('a very long line is thinned, but keeps its corners, a turn back and a long
     [40_000, 0],
   ];
   const points = [...through(corners, 2), ...Array(600).fill(at(40_000, 0))];
-  const { coordinates } = linesIn(finish(routeGeoJson({ points, gaps: [] }, false)))[0].geometry;
+  const pieces = linesIn(finish(routeGeoJson({ points, gaps: [] }, true)));
+  const coordinates = pieces.flatMap(({ geometry }) => geometry.coordinates);
   expect(coordinates.length).toBeLessThan(points.length / 20);
   const drawn = lineOf({ points: coordinates.map(([lon, lat]) => ({ lat, lon })), gaps: [] });
   for (const corner of corners) expect(nearestOnLine(drawn, at(...corner)).offM).toBeLessThan(3);

@@ -3,14 +3,14 @@ import type { LineString, Position } from 'geojson';
 
 import { type Line, METRES_PER_DEG, pointOnSegment, segmentAt } from '@core/geometry';
 import { finish, type Job } from '@core/job';
-import type { LatLon, Path } from '@core/model';
+import type { Bounds, LatLon, Path } from '@core/model';
+
+import { MAX_DRAWN_POINTS, overviewOf } from './overview.utils';
 
 /** While riding, the line is cut into pieces of so many segments, which a filter dims one by one. */
 const PIECE_SEGMENTS = 64;
 
-/** A map stalls while it takes in a line with more points, so such a line is thinned. */
-const THIN_ABOVE_POINTS = 20_000;
-/** Well within the width of the line at riding zoom. */
+/** A long line is thinned by this much, well within the width of the line at riding zoom. */
 const THIN_WITHIN_DEG = 1.5 / METRES_PER_DEG;
 
 const POINTS_PER_STEP = 256;
@@ -48,7 +48,7 @@ function* lineFeature(points: LatLon[], first: number, last: number, properties:
       return [rounded(lon), rounded(point.lat)];
     });
     parts.push(
-      JSON.stringify(points.length > THIN_ABOVE_POINTS ? thinned(positions) : positions).slice(1, -1),
+      JSON.stringify(points.length > MAX_DRAWN_POINTS ? thinned(positions) : positions).slice(1, -1),
     );
     yield;
   }
@@ -69,14 +69,16 @@ function* addRuns(features: string[], { path, properties }: DrawnPath, pieceSegm
   }
 }
 
-export function* pathsGeoJson(paths: DrawnPath[]): Job<string> {
+export function* pathsGeoJson(paths: DrawnPath[], view: Bounds | null = null): Job<string> {
   const features: string[] = [];
-  for (const path of paths) yield* addRuns(features, path);
+  for (const { path, properties } of paths)
+    yield* addRuns(features, { path: yield* overviewOf(path, view), properties });
   return collectionOf(features);
 }
 
 /** An overview is not cut, because MapLibre drops pieces that are smaller than a pixel. */
-export function* routeGeoJson(path: Path, isCut: boolean): Job<string> {
+export function* routeGeoJson(route: Path, isCut: boolean, view: Bounds | null = null): Job<string> {
+  const path = isCut ? route : yield* overviewOf(route, view);
   const features: string[] = [];
   yield* addRuns(features, { path, properties: {} }, isCut ? PIECE_SEGMENTS : Infinity);
   for (const gap of path.gaps) features.push(yield* lineFeature(path.points, gap - 1, gap, { kind: 'gap' }));
