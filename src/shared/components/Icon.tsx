@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type PaletteColor, usePalette } from '@shared/design';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
   return <MaterialCommunityIcons name={name} size={size} color={usePalette()[color]} aria-hidden />;
-}
+});

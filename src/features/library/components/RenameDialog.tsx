@@ -6,20 +6,20 @@ import { Dialog, Notice, TextField } from '@shared/components';
 import { t, withCause } from '@shared/i18n';
 
 import { renameSavedRoute } from '../services/library.service';
+import { endRenaming, useRenaming } from '../store/renamingStore';
 
-interface RenameDialogProps {
+interface NameFormProps {
   route: RouteSummary;
-  onClose: () => void;
 }
 
-export function RenameDialog({ route, onClose }: RenameDialogProps): ReactElement {
+function NameForm({ route }: NameFormProps): ReactElement {
   const [typed, setTyped] = useState(route.name);
   const [failure, setFailure] = useState('');
   const name = typed.replace(/\s+/g, ' ').trim();
 
   function save(): void {
     if (!name) return;
-    renameSavedRoute(route.id, name).then(onClose, (error: unknown) =>
+    renameSavedRoute(route.id, name).then(endRenaming, (error: unknown) =>
       setFailure(withCause(t('library.couldNotSave'), error)),
     );
   }
@@ -27,7 +27,7 @@ export function RenameDialog({ route, onClose }: RenameDialogProps): ReactElemen
   return (
     <Dialog
       title={t('library.renameTitle')}
-      onDismiss={onClose}
+      onDismiss={endRenaming}
       actions={[{ label: t(failure ? 'common.retry' : 'common.save'), onPress: save, isDisabled: !name }]}
     >
       <TextField
@@ -43,4 +43,9 @@ export function RenameDialog({ route, onClose }: RenameDialogProps): ReactElemen
       {failure ? <Notice tone="error" text={failure} /> : null}
     </Dialog>
   );
+}
+
+export function RenameDialog(): ReactElement | null {
+  const route = useRenaming((renaming) => renaming.route);
+  return route && <NameForm route={route} />;
 }

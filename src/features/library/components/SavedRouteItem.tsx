@@ -1,18 +1,18 @@
 import { memo, type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { RouteSource, RouteSummary } from '@core/model';
 import { OfflineStatus } from '@features/offline';
 import { useMeasures } from '@features/preferences';
 import { Icon, IconButton, type IconName, Text, Touchable } from '@shared/components';
-import { radius, space, target, themedStyles } from '@shared/design';
+import { radius, space, target, themedStyles, usePalette } from '@shared/design';
 import { dateText, t } from '@shared/i18n';
 
 import { SwipeToDelete } from './SwipeToDelete';
 import { routeFiguresText } from '../services/figures.utils';
 import { openSavedRoute, shareSavedRoute } from '../services/library.service';
 import { deleteWithUndo } from '../store/deletionStore';
+import { beginRenaming } from '../store/renamingStore';
 
 const SOURCE_ICONS: Record<RouteSource, IconName> = {
   planned: 'map-marker-path',
@@ -24,14 +24,11 @@ const SOURCE_ICONS: Record<RouteSource, IconName> = {
 
 interface SavedRouteItemProps {
   route: RouteSummary;
-  onRename: (route: RouteSummary) => void;
 }
 
-export const SavedRouteItem = memo(function SavedRouteItem({
-  route,
-  onRename,
-}: SavedRouteItemProps): ReactElement {
+export const SavedRouteItem = memo(function SavedRouteItem({ route }: SavedRouteItemProps): ReactElement {
   const styles = useStyles();
+  const palette = usePalette();
   const [busyId, setBusyId] = useState<string>();
   const isSwiping = useRef(false);
   const { id, name, source, createdAt } = route;
@@ -60,7 +57,7 @@ export const SavedRouteItem = memo(function SavedRouteItem({
         >
           <View style={styles.tile}>
             {busyId === id ? (
-              <ActivityIndicator size={22} aria-hidden />
+              <ActivityIndicator color={palette.primary} aria-hidden />
             ) : (
               <Icon name={SOURCE_ICONS[source]} color="primary" />
             )}
@@ -82,7 +79,7 @@ export const SavedRouteItem = memo(function SavedRouteItem({
               icon="pencil-outline"
               color="textMuted"
               label={labelOf(t('library.rename'))}
-              onPress={() => onRename(route)}
+              onPress={() => beginRenaming(route)}
             />
             <IconButton
               icon="export-variant"

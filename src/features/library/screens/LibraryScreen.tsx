@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RouteSummary } from '@core/model';
@@ -14,11 +14,12 @@ import { SavedRouteItem } from '../components/SavedRouteItem';
 import { deleteForGood, useDeletion } from '../store/deletionStore';
 import { importFromPicker } from '../store/importStore';
 
+const renderRoute = ({ item }: { item: RouteSummary }): ReactElement => <SavedRouteItem route={item} />;
+
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const saved = useSavedRoutes();
   const hiddenIds = useDeletion((state) => state.hiddenIds);
-  const [renamed, setRenamed] = useState<RouteSummary | null>(null);
   const routes = useMemo(
     () => saved.summaries.filter(({ id }) => !hiddenIds.includes(id)),
     [saved.summaries, hiddenIds],
@@ -52,7 +53,7 @@ export function LibraryScreen(): ReactElement {
         saved={saved}
         rows={routes}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <SavedRouteItem route={item} onRename={setRenamed} />}
+        renderItem={renderRoute}
         failureText={t('library.couldNotList')}
         onDeleteUnreadable={deleteForGood}
         header={
@@ -71,7 +72,7 @@ export function LibraryScreen(): ReactElement {
           </EmptyState>
         }
       />
-      {renamed ? <RenameDialog route={renamed} onClose={() => setRenamed(null)} /> : null}
+      <RenameDialog />
     </Screen>
   );
 }

@@ -30,7 +30,8 @@ export function Cockpit(): ReactElement {
       <View style={styles.screen} aria-hidden={panel === 'stops'}>
         <RideMap
           isFollowing={isFollowing}
-          padding={{ top: edges.top + cueHeight, bottom: edges.bottom + dashboardHeight }}
+          top={edges.top + cueHeight}
+          bottom={edges.bottom + dashboardHeight}
           onUserMove={letGo}
         />
         <View style={[styles.overlay, edges]}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Instruction, Units } from '@core/model';
@@ -58,7 +58,7 @@ function cueOf(view: RideView, units: Units): Cue {
   return { ...words, ...distance, kind, direction, turnDeg, isRerouting: view.state === 'rerouting' };
 }
 
-export function CueCard(): ReactElement {
+export const CueCard = memo(function CueCard(): ReactElement {
   const { units } = useMeasures();
   const cue = useSeen((view) => cueOf(view, units));
   const label = `${cue.headline}, ${cue.detail}`;
@@ -117,4 +117,4 @@ export function CueCard(): ReactElement {
       label={label}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { NextClimb } from '@features/elevation';
 import { Button, Card } from '@shared/components';
@@ -46,7 +46,7 @@ function MainControl(): ReactElement | null {
 }
 
 /** The card at the bottom of the riding screen. Notices stand in it, so that none covers the road ahead. */
-export function Dashboard(): ReactElement {
+export const Dashboard = memo(function Dashboard(): ReactElement {
   const styles = useStyles();
   const notice = useRideNotice();
   const hasRoomForClimb = !useIsCompact() || !notice;
@@ -58,7 +58,7 @@ export function Dashboard(): ReactElement {
       <MainControl />
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   // The border sets it off from the dark map.

@@ -1,7 +1,7 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { bearingAt, lineOf, pointAt } from '@core/geometry';
-import { type MapCamera, MapCanvas, type MapPadding } from '@features/map';
+import { type MapCamera, MapCanvas } from '@features/map';
 import { usePlacePins } from '@features/pois';
 
 import { useSeen } from '../hooks/useSeen';
@@ -11,12 +11,19 @@ import { useRide } from '../store/rideStore';
 
 interface RideMapProps {
   isFollowing: boolean;
-  padding: MapPadding;
+  /** How much the cue card and the dashboard cover. */
+  top: number;
+  bottom: number;
   onUserMove: () => void;
 }
 
 /** Track-up. Each move lasts until the next fix is due, so the map glides. */
-export function RideMap({ isFollowing, ...canvas }: RideMapProps): ReactElement {
+export const RideMap = memo(function RideMap({
+  isFollowing,
+  top,
+  bottom,
+  onUserMove,
+}: RideMapProps): ReactElement {
   const { route, progressM, rider, wayBack } = useSeen((view) => view);
   const glideMs = stepMsAt(useRide((ride) => ride.simulationRate) ?? 1);
   const line = lineOf(route);
@@ -36,7 +43,8 @@ export function RideMap({ isFollowing, ...canvas }: RideMapProps): ReactElement 
       camera={camera}
       lines={useWayBackLine(rider, wayBack?.point)}
       places={usePlacePins(route)}
-      {...canvas}
+      padding={{ top, bottom }}
+      onUserMove={onUserMove}
     />
   );
-}
+});

@@ -6,6 +6,7 @@ import { PlacesSheet } from '@features/pois';
 import { Dialog } from '@shared/components';
 import { t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
+import { afterNextFrame } from '@shared/utils';
 
 import { RideMenu } from './RideMenu';
 import { StopsPanel } from './StopsPanel';
@@ -83,7 +84,13 @@ export function RidePanels({ panel, onChange }: RidePanelsProps): ReactElement |
           title={t('ride.stopQuestion')}
           message={t('ride.stopHint')}
           dismissLabel={t('ride.keepRiding')}
-          actions={[{ label: t('ride.end'), variant: 'danger', onPress: () => closeFor(stopRide()) }]}
+          actions={[
+            {
+              label: t('ride.end'),
+              variant: 'danger',
+              onPress: () => closeFor(afterNextFrame().then(stopRide)),
+            },
+          ]}
           onDismiss={close}
         />
       );

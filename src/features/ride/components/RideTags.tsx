@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Measures, useMeasures } from '@features/preferences';
@@ -47,7 +47,7 @@ function RankedTag({ rank }: RankedTagProps): ReactElement | null {
 }
 
 /** They float over the road ahead, so there are two at most, and one on a small phone. */
-export function RideTags(): ReactElement {
+export const RideTags = memo(function RideTags(): ReactElement {
   const isSimulated = useRide((ride) => ride.simulationRate !== null);
   const isCompact = useIsCompact();
   return (
@@ -57,6 +57,6 @@ export function RideTags(): ReactElement {
       {isCompact ? null : <RankedTag rank={1} />}
     </Wrap>
   );
-}
+});
 
 const styles = StyleSheet.create({ tags: { gap: space.xs, pointerEvents: 'none' } });

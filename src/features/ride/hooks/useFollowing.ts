@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useRide } from '../store/rideStore';
 
@@ -15,7 +15,7 @@ export function useFollowing(): Following {
   const [pannedAt, setPannedAt] = useState<number | null>(null);
   return {
     isFollowing: pannedAt !== summons,
-    letGo: () => setPannedAt(summons),
+    letGo: useCallback(() => setPannedAt(summons), [summons]),
     recentre: () => setPannedAt(null),
   };
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '@core/model';
@@ -159,7 +159,7 @@ test('neither the back button, one tap on Stop nor a visit to Settings ends a ri
   await tap('Ride menu');
   await tap('Stop');
   await tap('End ride');
-  expect(screenName()).toBe('RideSummary');
+  await waitFor(() => expect(screenName()).toBe('RideSummary'));
 });
 
 test('13d: with storage full, Save shows the error, and Retry leaves one ride and one workout', async () => {
