@@ -52,6 +52,7 @@ test('points come by address, coordinates and pin, and failures keep them', asyn
     .toBeGreaterThan(0);
   await app.shot('planner-pin');
   await app.tap('Use this pin');
+  await app.tap('Reorder');
   await app.tap('Move Stop 2 up');
   await expect(app.button(/^Stop 2, 47.16600, 9.50940/)).toBeVisible();
   await page.getByRole('radio', { name: 'Cycle paths' }).click();

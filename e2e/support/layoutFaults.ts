@@ -60,8 +60,19 @@ export function layoutFaults({ targetPx, mayTruncate }) {
       if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
         faults.push(`broken word: ${word}`);
     }
-    range.selectNode(node);
-    const ink = range.getBoundingClientRect();
+    // Word by word, because the space that ends a line hangs over its edge.
+    const words = [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    const edge = (pick, side) => pick(...words.map((word) => word[side]));
+    const ink = {
+      left: edge(Math.min, 'left'),
+      right: edge(Math.max, 'right'),
+      top: edge(Math.min, 'top'),
+      bottom: edge(Math.max, 'bottom'),
+    };
     // Glyph boxes are taller than tight lines.
     const slackPx = parseFloat(getComputedStyle(node.parentElement).fontSize) / 4;
     let isHeldX = true;

@@ -71,9 +71,12 @@ test('on the road, stops are added by pin, reordered and removed', async () => {
   press('Choose on map');
   fireEvent(await screen.findByTestId('map'), 'longPress', { nativeEvent: { lngLat: [8.01, 47.02] } });
   press('Use this pin');
+  press('Reorder');
+  expect(screen.getByRole('button', { name: 'Move Stop 1 up' })).toBeDisabled();
   press('Move Stop 2 up');
   expect(edited).toEqual(['stop Pin 47.02000, 8.01000', 'stop Shop', 'destination Work']);
   press('Move Stop 2 down');
+  press('Done');
   press('Remove Stop 1');
   expect(edited).toEqual(['stop Work', 'destination Shop']);
 });

@@ -19,6 +19,8 @@ const VARIANTS: Record<ButtonVariant, { ground?: PaletteColor; ink: PaletteColor
   text: { ink: 'accent' },
 };
 
+const DISABLED = { ground: 'border', ink: 'textMuted' } as const;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -43,14 +45,20 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
-  const { ground, ink } = VARIANTS[variant];
+  const usual = VARIANTS[variant];
+  const { ground, ink } = isDisabled && usual.ground ? DISABLED : usual;
   return (
     <Touchable
       label={label}
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, isLarge && styles.large, ground && { backgroundColor: palette[ground] }, style]}
+      style={[
+        styles.button,
+        isLarge && styles.large,
+        ground && { backgroundColor: palette[ground], opacity: 1 },
+        style,
+      ]}
     >
       {isBusy ? <ActivityIndicator size={20} color={palette[ink]} aria-hidden /> : null}
       {icon && !isBusy ? <Icon name={icon} size={isLarge ? 24 : 20} color={ink} /> : null}

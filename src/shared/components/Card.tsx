@@ -14,7 +14,7 @@ interface CardProps extends ViewProps {
 export function Card({ title, isFloating = false, style, children, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, isFloating ? shadow.floating : shadow.card, style]} {...rest}>
+    <View style={[styles.card, isFloating ? styles.floating : shadow.card, style]} {...rest}>
       {title ? (
         <Text variant="strong" role="heading">
           {title}
@@ -27,4 +27,5 @@ export function Card({ title, isFloating = false, style, children, ...rest }: Ca
 
 const useStyles = themedStyles((palette) => ({
   card: { gap: space.md, padding: space.lg, borderRadius: radius.lg, backgroundColor: palette.surface },
+  floating: { borderWidth: 1, borderColor: palette.edge, ...shadow.floating },
 }));

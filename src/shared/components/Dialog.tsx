@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, shadow, space, target, themedStyles } from '@shared/design';
+import { radius, shadow, space, target, themedStyles, useHasLargeText } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { Button, type ButtonVariant } from './Button';
+import { Icon, type IconName } from './Icon';
 import type { Action } from './Notice';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
@@ -18,6 +19,7 @@ interface DialogAction extends Action {
 
 interface DialogProps {
   title: string;
+  icon?: IconName;
   message?: string;
   /** They follow the button that dismisses. */
   actions?: DialogAction[];
@@ -29,6 +31,7 @@ interface DialogProps {
 /** Open for as long as it is rendered. A tap beside it does nothing, so typed text is never lost that way. */
 export function Dialog({
   title,
+  icon,
   message,
   actions = [],
   onDismiss,
@@ -37,6 +40,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   return (
     <Modal
       transparent
@@ -46,12 +50,33 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
-          <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled" tabIndex={0}>
-            <Text variant="heading" role="heading">
+        <View
+          style={[
+            styles.dialog,
+            hasLargeText && styles.tight,
+            { marginTop: top + space.lg, marginBottom: bottom + space.lg },
+          ]}
+        >
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            tabIndex={0}
+          >
+            {icon && !hasLargeText ? (
+              <View style={styles.circle}>
+                <Icon name={icon} size={28} color="primary" />
+              </View>
+            ) : null}
+            <Text variant="heading" role="heading" maxScale={1.5}>
               {title}
             </Text>
-            {message ? <Text color="textMuted">{message}</Text> : null}
+            {message ? (
+              <Text color="textMuted" maxScale={1.6}>
+                {message}
+              </Text>
+            ) : null}
             {children}
           </ScrollView>
           <Wrap>
@@ -83,6 +108,15 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.lg,
     backgroundColor: palette.surface,
     ...shadow.floating,
+  },
+  tight: { padding: space.lg },
+  // A browser puts the focus here when the dialog opens, and would draw a frame around the text.
+  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
+  circle: {
+    alignSelf: 'flex-start',
+    padding: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: palette.primaryTint,
   },
   body: { gap: space.md },
   action: { flexGrow: 1, flexShrink: 1, minHeight: target.riding },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { space, themedStyles } from '@shared/design';
+import { space, themedStyles, useHasLargeText } from '@shared/design';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,13 +19,16 @@ interface FigureRowProps {
 /** Figures in divided columns, which wrap when the text is large. */
 export function FigureRow({ figures }: FigureRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, icon }) => (
         <View key={label} style={styles.figure} accessible role="group" aria-label={`${label}: ${value}`}>
-          {icon ? <Icon name={icon} size={20} color="primary" /> : null}
-          <Text variant="heading">{value}</Text>
-          <Text variant="caption" color="textMuted">
+          {icon && !hasLargeText ? <Icon name={icon} size={20} color="primary" /> : null}
+          <Text variant="heading" maxScale={1.5}>
+            {value}
+          </Text>
+          <Text variant="caption" color="textMuted" maxScale={1.5}>
             {label}
           </Text>
         </View>

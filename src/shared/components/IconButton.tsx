@@ -46,5 +46,10 @@ const useStyles = themedStyles((palette) => ({
   large: { minWidth: target.riding, minHeight: target.riding },
   plain: {},
   filled: { backgroundColor: palette.fill },
-  floating: { backgroundColor: palette.surface, ...shadow.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.surface,
+    ...shadow.floating,
+  },
 }));

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 
-import { type PaletteColor, space, target } from '@shared/design';
+import { type PaletteColor, space, target, themedStyles, useHasLargeText } from '@shared/design';
 
 import { Icon, type IconName } from './Icon';
+import { IsInRowGroup } from './RowGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,13 +33,17 @@ export function ListRow({
   isDisabled,
   isChecked,
 }: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const isGrouped = useContext(IsInRowGroup);
+  const style = [styles.row, isGrouped && styles.grouped];
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <Icon name={icon} color={iconColor} /> : leading}
+      {icon && !hasLargeText ? <Icon name={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        <Text variant={isGrouped ? 'body' : 'strong'}>{title}</Text>
         {description ? (
-          <Text variant="label" color="textMuted">
+          <Text variant="note" color="textMuted">
             {description}
           </Text>
         ) : null}
@@ -46,7 +51,7 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       label={description ? `${title}, ${description}` : title}
@@ -54,14 +59,14 @@ export function ListRow({
       aria-checked={isChecked}
       onPress={onPress}
       disabled={isDisabled}
-      style={styles.row}
+      style={style}
     >
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
     minHeight: target.riding,
     paddingVertical: space.xs,
   },
+  grouped: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: palette.border },
   texts: { flex: 1 },
-});
+}));

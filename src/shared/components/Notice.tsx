@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type PaletteColor, radius, space, usePalette } from '@shared/design';
+import { type PaletteColor, radius, space, useHasLargeText, usePalette } from '@shared/design';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -33,7 +33,7 @@ export function Notice({ text, tone = 'info', icon, action }: NoticeProps): Reac
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: palette[ground] }]}>
       <View style={styles.message}>
-        <Icon name={icon ?? toneIcon} size={20} color={ink} />
+        {useHasLargeText() ? null : <Icon name={icon ?? toneIcon} size={20} color={ink} />}
         <Text variant="label" color={ink} style={styles.text}>
           {text}
         </Text>

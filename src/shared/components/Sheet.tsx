@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadow, space, themedStyles } from '@shared/design';
@@ -13,11 +13,28 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Its share of the screen's height. */
+  /** Its share of the screen's height: the most that it takes, or with a list, where it opens. */
   heightPct?: number;
   /** The child is one of the bottom sheet's own lists, which scrolls itself. */
   holdsList?: boolean;
   children: ReactNode;
+}
+
+// The library takes its handle as a component, which must stay the same one for a tap on it to survive a render.
+const Heading = createContext({ title: '', onClose: (): void => undefined });
+
+function SheetHeader(): ReactElement {
+  const styles = useStyles();
+  const { title, onClose } = useContext(Heading);
+  return (
+    <View style={styles.header}>
+      <View style={styles.handle} />
+      <Text variant="heading" role="heading" maxScale={1.5} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} isLarge />
+    </View>
+  );
 }
 
 /** Open for as long as it is rendered, as the last child of a view that fills the screen. */
@@ -30,38 +47,49 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const topInset = top + space.sm;
+  const windowHeight = useWindowDimensions().height;
+  const [layerHeight, setLayerHeight] = useState<number | null>(null);
+  const fullHeight = (layerHeight || windowHeight) - topInset;
+  const height = Math.round((fullHeight * heightPct) / 100);
+  const [isRaised, setRaised] = useState(false);
   useAndroidBack(onClose);
 
   return (
-    <View style={styles.layer} testID="sheet">
-      <BottomSheet
-        snapPoints={[`${heightPct}%`, '100%']}
-        topInset={top + space.sm}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        onClose={onClose}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={null}
-        style={styles.sheet}
-      >
-        <View style={styles.handle} />
-        <View style={styles.header}>
-          <Text variant="heading" role="heading" maxScale={1.5} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} isLarge />
-        </View>
-        {holdsList ? (
-          children
-        ) : (
-          <BottomSheetScrollView focusable>
-            <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
+    <View
+      style={styles.layer}
+      testID="sheet"
+      onLayout={({ nativeEvent }) => setLayerHeight(nativeEvent.layout.height)}
+    >
+      <Heading value={{ title, onClose }}>
+        <BottomSheet
+          snapPoints={holdsList ? [height, '100%'] : undefined}
+          enableDynamicSizing={!holdsList}
+          maxDynamicContentSize={height}
+          // Otherwise a list could not scroll until it had risen over the map that its rows point at.
+          enableContentPanningGesture={!holdsList}
+          enablePanDownToClose
+          topInset={topInset}
+          onChange={(index) => setRaised(index > 0)}
+          onClose={onClose}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={SheetHeader}
+          style={styles.sheet}
+        >
+          {holdsList ? (
+            <View style={[styles.list, !isRaised && { paddingBottom: Math.max(0, fullHeight - height) }]}>
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView focusable>
+              <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </Heading>
     </View>
   );
 }
@@ -74,15 +102,24 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
     ...shadow.floating,
   },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
   handle: {
-    alignSelf: 'center',
+    position: 'absolute',
+    top: space.sm,
+    left: '50%',
     width: 40,
     height: 4,
-    marginTop: space.sm,
+    marginLeft: -20,
     borderRadius: radius.pill,
     backgroundColor: palette.outline,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: space.xs },
   title: { flex: 1 },
+  list: { flex: 1 },
   body: { gap: space.sm, paddingHorizontal: space.lg },
 }));

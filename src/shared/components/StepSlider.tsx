@@ -34,8 +34,8 @@ export function StepSlider(props: StepSliderProps): ReactElement {
   return (
     <View>
       <Wrap style={styles.heading}>
-        <Text color="textMuted">{label}</Text>
-        <Text variant="strong" aria-live="polite">
+        <Text>{label}</Text>
+        <Text variant="strong" color="primary" aria-live="polite">
           {textOf(dragged ?? value)}
         </Text>
       </Wrap>

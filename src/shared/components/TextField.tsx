@@ -1,7 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { radius, space, target, themedStyles, typeStyle, usePalette } from '@shared/design';
+import {
+  radius,
+  shadow,
+  space,
+  target,
+  themedStyles,
+  typeStyle,
+  useHasLargeText,
+  usePalette,
+} from '@shared/design';
 
 import { Icon, type IconName } from './Icon';
 
@@ -10,15 +19,26 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon?: IconName;
   trailing?: ReactNode;
+  /** Stands over a map. */
+  isFloating?: boolean;
 }
 
-export function TextField({ label, icon, trailing, onFocus, onBlur, ...rest }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  icon,
+  trailing,
+  isFloating = false,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[styles.field, isFocused && styles.focused]}>
-      {icon ? <Icon name={icon} color="textMuted" /> : null}
+    <View style={[styles.field, isFloating && shadow.floating, isFocused && styles.focused]}>
+      {icon && !hasLargeText ? <Icon name={icon} color="textMuted" /> : null}
       <TextInput
         aria-label={label}
         placeholder={label}

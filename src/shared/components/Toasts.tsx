@@ -1,17 +1,19 @@
 import { createRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastHost from 'react-native-toast-notifications';
 
-import { radius, shadow, space, target, themedStyles } from '@shared/design';
+import { radius, space, target, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
-import { Button } from './Button';
 import { IconButton } from './IconButton';
 import type { Action } from './Notice';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const SHOWN_MS = 6000;
+/** The library's frame keeps the width that the window had at launch. */
+const MAX_WIDTH = Math.min(Dimensions.get('window').width, 440);
 
 const host = createRef<ToastHost>();
 
@@ -26,6 +28,8 @@ export const hideToast = (): void => host.current?.hideAll();
 /** Replaces the toast that is showing. */
 export function showToast(text: string, options: ToastOptions = {}): void {
   hideToast();
+  // VoiceOver has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   host.current?.show(text, { duration: options.isError ? 0 : SHOWN_MS, data: options });
 }
 
@@ -36,7 +40,8 @@ interface ToastCardProps extends ToastOptions {
 
 function ToastCard({ text, action, isError, onHide }: ToastCardProps): ReactElement {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width - 2 * space.md, 420);
+  const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * space.md;
+  const ink = isError ? 'danger' : 'onInverse';
   const handleAction = (): void => {
     onHide();
     action?.onPress();
@@ -48,11 +53,19 @@ function ToastCard({ text, action, isError, onHide }: ToastCardProps): ReactElem
       aria-live="polite"
       style={[styles.toast, isError && styles.error, { width }]}
     >
-      <Text variant="label" color={isError ? 'danger' : 'text'} maxScale={1.5} style={styles.text}>
+      <Text variant="label" color={ink} maxScale={1.5} style={styles.text}>
         {text}
       </Text>
-      {action ? <Button variant="text" label={action.label} onPress={handleAction} /> : null}
-      <IconButton icon="close" label={t('common.close')} onPress={onHide} />
+      <View style={styles.buttons}>
+        {action ? (
+          <Touchable label={action.label} onPress={handleAction} style={styles.action}>
+            <Text variant="strong" color={isError ? 'accent' : 'inverseAccent'} maxScale={1.5}>
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+        <IconButton icon="close" color={ink} label={t('common.close')} onPress={onHide} isLarge />
+      </View>
     </View>
   );
 }
@@ -79,10 +92,16 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-end',
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.surface,
-    ...shadow.floating,
+    borderColor: palette.inverse,
+    backgroundColor: palette.inverse,
   },
   error: { borderColor: palette.danger, backgroundColor: palette.dangerTint },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
+  action: {
+    minHeight: target.riding,
+    minWidth: target.riding,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
   text: { flexGrow: 1, flexBasis: 150, padding: space.md },
 }));

@@ -22,7 +22,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}
     />
   );

@@ -51,6 +51,12 @@ export const lightPalette = {
   onDanger: '#FFFFFF',
   dangerTint: '#FFEBEE',
   cautionTint: '#FFF3E0',
+  /** The rim of what floats, where a shadow would not show. */
+  edge: 'transparent',
+  /** Toasts. */
+  inverse: '#262926',
+  onInverse: '#FFFFFF',
+  inverseAccent: '#90CAF9',
 };
 
 export type Palette = typeof lightPalette;
@@ -77,4 +83,8 @@ export const darkPalette: Palette = {
   onDanger: '#4A0A0A',
   dangerTint: '#3F1A1A',
   cautionTint: '#3B2A10',
+  edge: '#4A504A',
+  inverse: '#E6E9E6',
+  onInverse: '#1A1A1A',
+  inverseAccent: '#0B3D8A',
 };

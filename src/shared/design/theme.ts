@@ -11,6 +11,9 @@ export const usePalette = (): Palette => (useIsDark() ? darkPalette : lightPalet
 /** How much larger than normal the rider has set text, for layouts that stack when it is large. */
 export const useTextScale = (): number => useWindowDimensions().fontScale * textScale;
 
+/** From here on, decoration gives its room to the words. */
+export const useHasLargeText = (): boolean => useTextScale() >= 1.4;
+
 /** Turns a style sheet that depends on the palette into a hook. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,

@@ -6,7 +6,7 @@ export const target = { normal: 48, riding: 56 } as const;
 
 export const shadow = {
   card: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.1)' },
-  floating: { boxShadow: '0 4px 8px rgba(0, 0, 0, 0.2)' },
+  floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.2)' },
 } as const;
 
 /** `maxScale` bounds the system's text size for type that is large already. */
@@ -19,6 +19,7 @@ export const typeScale = {
   strong: { size: 16, weight: '600', leading: 1.35, maxScale: 2 },
   body: { size: 16, weight: '400', leading: 1.4, maxScale: 2 },
   label: { size: 14, weight: '500', leading: 1.35, maxScale: 2 },
+  note: { size: 14, weight: '400', leading: 1.35, maxScale: 2 },
   caption: { size: 12, weight: '400', leading: 1.35, maxScale: 2 },
 } as const;
 

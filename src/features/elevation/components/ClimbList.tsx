@@ -42,8 +42,10 @@ export const ClimbList = memo(function ClimbList({ climbs, onMark }: ClimbListPr
           >
             <CategoryBadge climb={climb} />
             <View style={styles.texts}>
-              <Text variant="strong">{size}</Text>
-              <Text variant="label" color="textMuted">
+              <Text variant="strong" maxScale={1.5}>
+                {size}
+              </Text>
+              <Text variant="note" color="textMuted" maxScale={1.5}>
                 {place}
               </Text>
             </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { lineOf, pointAt } from '@core/geometry';
 import type { LatLon, Route } from '@core/model';
-import { Notice, Text } from '@shared/components';
+import { Card, Notice, Text } from '@shared/components';
 import { space } from '@shared/design';
 import { t } from '@shared/i18n';
 
@@ -46,7 +46,7 @@ function MarkableProfile({ route, onScrub }: ElevationProfileProps): ReactElemen
           <ClimbList climbs={climbs} onMark={mark} />
         </>
       ) : (
-        <Text variant="label" color="textMuted">
+        <Text variant="note" color="textMuted">
           {t('elevation.noClimbs')}
         </Text>
       )}
@@ -56,10 +56,15 @@ function MarkableProfile({ route, onScrub }: ElevationProfileProps): ReactElemen
 
 export function ElevationProfile({ route, onScrub }: ElevationProfileProps): ReactElement {
   if (!route.hasElevation) return <Notice text={t('elevation.none')} />;
-  return <MarkableProfile key={`${route.id} ${route.distanceM}`} route={route} onScrub={onScrub} />;
+  return (
+    <Card title={t('elevation.profile')} style={styles.card}>
+      <MarkableProfile key={`${route.id} ${route.distanceM}`} route={route} onScrub={onScrub} />
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0 },
   profile: { gap: space.sm },
   waiting: { height: CHART_HEIGHT },
 });

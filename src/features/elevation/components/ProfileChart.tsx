@@ -6,10 +6,11 @@ import { gradePctBetween, heightAt, type Heights, topOf } from '@core/elevation'
 import { GAIN, type Route } from '@core/model';
 import { useMeasures } from '@features/preferences';
 import { Text } from '@shared/components';
-import { space, usePalette } from '@shared/design';
+import { space } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { CategoryBadge, SMALL_BADGE } from './CategoryBadge';
+import { ProfileAxes } from './ProfileAxes';
 import { Relief } from './Relief';
 import { ReliefMarker } from './ReliefMarker';
 import { useWidth } from '../hooks/useWidth';
@@ -31,7 +32,6 @@ const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function ProfileChart({ route, heights, markedM, onMark }: ProfileChartProps): ReactElement {
   const { distanceM } = route;
-  const palette = usePalette();
   const { distance, height } = useMeasures();
   const [width, onLayout] = useWidth();
   const outline = useMemo(
@@ -39,7 +39,6 @@ export function ProfileChart({ route, heights, markedM, onMark }: ProfileChartPr
     [route, heights, width],
   );
   const labels = useMemo(() => summitLabels(outline, SMALL_BADGE.width), [outline]);
-  const levelsM = [outline.highM, (outline.highM + outline.lowM) / 2, outline.lowM];
 
   const markShare = (share: number): void => onMark(distanceM * Math.max(0, Math.min(1, share)));
   const markUnder = ({ x }: { x: number }): void => markShare(x / width);
@@ -67,90 +66,53 @@ export function ProfileChart({ route, heights, markedM, onMark }: ProfileChartPr
 
   return (
     <View style={styles.chart}>
-      <Text variant="label" color={markedM === null ? 'textMuted' : 'text'} maxScale={1.3} numberOfLines={1}>
+      <Text
+        variant={markedM === null ? 'note' : 'label'}
+        color={markedM === null ? 'textMuted' : 'text'}
+        maxScale={1.3}
+        numberOfLines={1}
+      >
         {markedM === null ? t('elevation.dragHint') : readingAt(markedM)}
       </Text>
-      <View style={styles.row}>
-        <View aria-hidden style={styles.levels}>
-          {levelsM.map((levelM) => (
-            <Text key={levelM} variant="caption" color="textMuted" maxScale={1.3}>
-              {height(levelM)}
-            </Text>
-          ))}
-        </View>
-        <View style={styles.plot}>
-          <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-            <View
-              accessible
-              role="slider"
-              aria-label={t('elevation.profile')}
-              aria-valuemin={0}
-              aria-valuemax={Math.round(distanceM)}
-              aria-valuenow={Math.round(markedM ?? 0)}
-              aria-valuetext={readingAt(markedM ?? 0)}
-              accessibilityActions={READER_ACTIONS}
-              onAccessibilityAction={step}
-              onLayout={onLayout}
-              style={styles.relief}
-            >
-              {levelsM.map((levelM) => (
-                <View
-                  key={levelM}
-                  style={[styles.level, { top: outline.yOf(levelM), backgroundColor: palette.border }]}
+      <ProfileAxes outline={outline} distanceM={distanceM}>
+        <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+          <View
+            accessible
+            role="slider"
+            aria-label={t('elevation.profile')}
+            aria-valuemin={0}
+            aria-valuemax={Math.round(distanceM)}
+            aria-valuenow={Math.round(markedM ?? 0)}
+            aria-valuetext={readingAt(markedM ?? 0)}
+            accessibilityActions={READER_ACTIONS}
+            onAccessibilityAction={step}
+            onLayout={onLayout}
+            style={styles.relief}
+          >
+            <Relief outline={outline} />
+            {labels.map(({ climb, left }) => {
+              const top = Math.max(0, outline.yOf(heightAt(heights, topOf(climb))) - HEADROOM + space.xs);
+              return (
+                <CategoryBadge
+                  key={climb.startM}
+                  climb={climb}
+                  isSmall
+                  style={[styles.summit, { left, top }]}
                 />
-              ))}
-              <Relief outline={outline} />
-              {labels.map(({ climb, left }) => {
-                const top = Math.max(0, outline.yOf(heightAt(heights, topOf(climb))) - HEADROOM + space.xs);
-                return (
-                  <CategoryBadge
-                    key={climb.startM}
-                    climb={climb}
-                    isSmall
-                    style={[styles.summit, { left, top }]}
-                  />
-                );
-              })}
-              {markedM === null ? null : (
-                <ReliefMarker x={outline.xOf(markedM)} y={outline.yOf(heightAt(heights, markedM))} />
-              )}
-            </View>
-          </GestureDetector>
-          <View aria-hidden style={styles.distances}>
-            {['0', distance(distanceM / 2), distance(distanceM)].map((text, place) => (
-              <Text
-                key={place}
-                variant="caption"
-                color="textMuted"
-                maxScale={1.3}
-                style={[styles.distance, ALIGNMENTS[place]]}
-              >
-                {text}
-              </Text>
-            ))}
+              );
+            })}
+            {markedM === null ? null : (
+              <ReliefMarker x={outline.xOf(markedM)} y={outline.yOf(heightAt(heights, markedM))} />
+            )}
           </View>
-        </View>
-      </View>
+        </GestureDetector>
+      </ProfileAxes>
     </View>
   );
 }
 
-const ALIGNMENTS = (['left', 'center', 'right'] as const).map((textAlign) => ({ textAlign }));
-
 const styles = StyleSheet.create({
   chart: { gap: space.xs },
-  row: { flexDirection: 'row', gap: space.sm },
-  levels: {
-    height: CHART_HEIGHT,
-    paddingTop: HEADROOM - space.sm,
-    paddingBottom: space.xs,
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
-  plot: { flex: 1, gap: space.xs },
   relief: { height: CHART_HEIGHT },
-  level: { position: 'absolute', left: 0, right: 0, height: StyleSheet.hairlineWidth },
   summit: { position: 'absolute' },
-  distances: { flexDirection: 'row' },
-  distance: { flex: 1 },
 });

@@ -30,7 +30,7 @@ const COLUMN_WIDTH = 2;
 const MIN_RANGE_M = 60;
 
 /** Colours change no more often than this, so that a climb reads as sections and not as stripes. */
-const SECTION = { minM: 100, minColumns: 5 };
+const SECTION = { minM: 100, minColumns: 8 };
 
 function colorOn(heights: Heights, climb: Climb, atM: number, columnM: number): PaletteColor {
   const sections = Math.floor(climb.lengthM / Math.max(SECTION.minM, SECTION.minColumns * columnM));

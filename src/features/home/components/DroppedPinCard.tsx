@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { RoutePoint } from '@core/model';
-import { Button, Wrap } from '@shared/components';
-import { space } from '@shared/design';
+import { Tile, Wrap } from '@shared/components';
 import { t } from '@shared/i18n';
 
-import { ClosableCard } from './ClosableCard';
+import { MapCard } from './MapCard';
+
+const CHOICES = [
+  ['start', 'bike'],
+  ['stop', 'map-marker-plus-outline'],
+  ['destination', 'flag-checkered'],
+] as const;
 
 interface DroppedPinCardProps {
   label: string;
@@ -16,20 +20,12 @@ interface DroppedPinCardProps {
 
 export function DroppedPinCard({ label, onChoose, onClose }: DroppedPinCardProps): ReactElement {
   return (
-    <ClosableCard icon="map-marker" title={label} closeLabel={t('common.close')} onClose={onClose}>
+    <MapCard title={label} close={{ label: t('common.close'), onPress: onClose }}>
       <Wrap>
-        {(['start', 'stop', 'destination'] as const).map((kind) => (
-          <Button
-            key={kind}
-            variant={kind === 'destination' ? 'primary' : 'tonal'}
-            label={t(`home.pin.${kind}`)}
-            onPress={() => onChoose(kind)}
-            style={styles.action}
-          />
+        {CHOICES.map(([kind, icon]) => (
+          <Tile key={kind} icon={icon} label={t(`home.pin.${kind}`)} onPress={() => onChoose(kind)} />
         ))}
       </Wrap>
-    </ClosableCard>
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm } });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { importFromPicker } from '@features/library';
-import { Button, Card, Wrap } from '@shared/components';
-import { space } from '@shared/design';
+import { Tile, Wrap } from '@shared/components';
 import { t } from '@shared/i18n';
 
+import { MapCard } from './MapCard';
 import { rideDemo } from '../services/demo.service';
 
 interface EmptyHintProps {
@@ -14,32 +13,16 @@ interface EmptyHintProps {
 
 export function EmptyHint({ onDiscover }: EmptyHintProps): ReactElement {
   return (
-    <Card isFloating title={t('home.emptyHint')}>
+    <MapCard title={t('home.emptyHint')}>
       <Wrap>
-        <Button
-          variant="tonal"
+        <Tile
           icon="file-import-outline"
           label={t('home.importGpx')}
           onPress={() => void importFromPicker()}
-          style={styles.action}
         />
-        <Button
-          variant="tonal"
-          icon="compass-outline"
-          label={t('home.discover')}
-          onPress={onDiscover}
-          style={styles.action}
-        />
-        <Button
-          variant="tonal"
-          icon="play-circle-outline"
-          label={t('home.demo')}
-          onPress={() => void rideDemo()}
-          style={styles.action}
-        />
+        <Tile icon="compass-outline" label={t('home.discover')} onPress={onDiscover} />
+        <Tile icon="play-circle-outline" label={t('home.demo')} onPress={() => void rideDemo()} />
       </Wrap>
-    </Card>
+    </MapCard>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm } });

@@ -7,7 +7,7 @@ import { clearOffer } from '@features/routing';
 import { Button } from '@shared/components';
 import { durationText, t } from '@shared/i18n';
 
-import { ClosableCard } from './ClosableCard';
+import { MapCard } from './MapCard';
 
 interface LoadedRouteCardProps {
   route: Route;
@@ -17,14 +17,12 @@ export function LoadedRouteCard({ route }: LoadedRouteCardProps): ReactElement {
   const navigation = useNavigation();
   const measures = useMeasures();
   return (
-    <ClosableCard
-      icon="map-marker-path"
+    <MapCard
       title={route.name}
       description={`${measures.distance(route.distanceM)} · ${durationText(route.durationS)}`}
-      closeLabel={t('home.clearRoute')}
-      onClose={clearOffer}
+      close={{ label: t('home.clearRoute'), onPress: clearOffer }}
     >
       <Button label={t('home.openRoute')} onPress={() => navigation.navigate('RouteReady')} />
-    </ClosableCard>
+    </MapCard>
   );
 }

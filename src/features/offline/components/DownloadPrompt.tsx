@@ -28,6 +28,7 @@ export function DownloadPrompt({ route, onConfirm, onDismiss }: DownloadPromptPr
   const size = estimate && megabytesText(Math.min(estimate.bytes, OFFLINE_PACK.maxBytes));
   return (
     <Dialog
+      icon="download"
       title={t('offline.promptTitle')}
       message={t('offline.promptMessage', { margin: distance(OFFLINE_PACK.marginM) })}
       onDismiss={onDismiss}

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { bytesOf, isActive, type OfflinePack, reachOf } from '@core/offline';
 import { useMeasures } from '@features/preferences';
 import { Button, Notice, ProgressBar, Sheet, showToast, Text } from '@shared/components';
-import { space, useTextScale } from '@shared/design';
+import { space } from '@shared/design';
 import { megabytesText, t, withCause } from '@shared/i18n';
 
 import { cancelDownload } from '../services/packDownload.service';
 import { removePack } from '../services/packKeeper.service';
 import { isPaused, limitText, markText, progressOf, reachText } from '../utils/packText.utils';
 
-const HEIGHT_DP = 390;
+/** The route's map and its credits stay in view. */
+const MAX_HEIGHT_PCT = 56;
 
 interface DownloadSheetProps {
   pack: OfflinePack;
@@ -30,7 +31,6 @@ function adviceFor(pack: OfflinePack): string {
 
 export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): ReactElement {
   const { units } = useMeasures();
-  const heightPct = Math.min(95, (100 * HEIGHT_DP * useTextScale()) / useWindowDimensions().height);
   const isRunning = isActive(pack);
   const isFailed = pack.status === 'failed';
   const atM = isRunning ? progressOf(pack) : reachOf(pack);
@@ -46,19 +46,21 @@ export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): 
 
   return (
     <Portal>
-      <Sheet title={title} onClose={onClose} heightPct={heightPct}>
+      <Sheet title={title} onClose={onClose} heightPct={MAX_HEIGHT_PCT}>
         <View style={styles.body}>
           <View style={styles.figures}>
-            <Text variant="strong">
+            <Text variant="strong" maxScale={1.5}>
               {isRunning ? markText(atM, pack.lengthM, units) : reachText(pack, units)}
             </Text>
-            <Text color="textMuted">{megabytesText(bytesOf(pack))}</Text>
+            <Text color="textMuted" maxScale={1.5}>
+              {megabytesText(bytesOf(pack))}
+            </Text>
           </View>
           <ProgressBar label={title} share={atM / (pack.lengthM || 1)} />
           {isFailed && !isPaused(pack) ? (
             <Notice tone="error" text={adviceFor(pack)} />
           ) : (
-            <Text variant="label" color="textMuted" aria-live="polite">
+            <Text variant="note" color="textMuted" maxScale={1.5} aria-live="polite">
               {adviceFor(pack)}
             </Text>
           )}
@@ -82,6 +84,6 @@ export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): 
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.md },
+  body: { gap: space.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
 });

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '@core/model';
-import { Button } from '@shared/components';
+import { Tile, Wrap } from '@shared/components';
 import { space } from '@shared/design';
 import { t } from '@shared/i18n';
 
@@ -16,11 +16,12 @@ import type { PrepareRoute } from '../types';
 interface OfflineDownloadProps {
   route: Route;
   prepare: PrepareRoute;
-  style?: StyleProp<ViewStyle>;
+  /** Further tiles in the row. */
+  children: ReactNode;
 }
 
-/** The button and status line of a route's download. The download itself goes on without them. */
-export function OfflineDownload({ route, prepare, style }: OfflineDownloadProps): ReactElement {
+/** The tile and status line of a route's download. The download itself goes on without them. */
+export function OfflineDownload({ route, prepare, children }: OfflineDownloadProps): ReactElement {
   const pack = usePacks(({ packs }) => packs[route.id]);
   const [opened, setOpened] = useState<{ routeId: string; part: 'prompt' | 'sheet' } | null>(null);
   const part = opened?.routeId === route.id ? opened.part : null;
@@ -32,13 +33,16 @@ export function OfflineDownload({ route, prepare, style }: OfflineDownloadProps)
   };
 
   return (
-    <View style={[styles.block, style]}>
-      <Button
-        label={t(pack ? 'offline.manage' : 'offline.download')}
-        icon={pack ? 'map-outline' : 'download'}
-        variant="tonal"
-        onPress={() => setOpened({ routeId: route.id, part: pack ? 'sheet' : 'prompt' })}
-      />
+    <View style={styles.block}>
+      <Wrap>
+        <Tile
+          isRaised
+          label={t(pack ? 'offline.manage' : 'offline.download')}
+          icon={pack ? 'map-outline' : 'download'}
+          onPress={() => setOpened({ routeId: route.id, part: pack ? 'sheet' : 'prompt' })}
+        />
+        {children}
+      </Wrap>
       <OfflineStatus routeId={route.id} />
       {part === 'prompt' ? <DownloadPrompt route={route} onConfirm={start} onDismiss={close} /> : null}
       {part === 'sheet' && pack ? <DownloadSheet pack={pack} onResume={start} onClose={close} /> : null}

@@ -5,8 +5,8 @@ import type { LatLon } from '@core/model';
 import { useWhereabouts } from '@features/location';
 import type { MapPin } from '@features/map';
 import { AddressSearch } from '@features/search';
-import { Button, Screen, Wrap } from '@shared/components';
-import { space } from '@shared/design';
+import { ListRow, RowGroup, Screen } from '@shared/components';
+import { space, useHasLargeText } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { PinPicker } from './PinPicker';
@@ -30,6 +30,7 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
   const { pointRole, point, otherPins, near, offersHere, onLink, onPick, onClose } = props;
   const [isOnMap, setOnMap] = useState(false);
   const canLocate = useWhereabouts(({ access }) => access !== 'denied' && access !== 'off');
+  const hasLargeText = useHasLargeText();
   const goBack = isOnMap ? () => setOnMap(false) : onClose;
 
   function pick(picked: DraftPoint): void {
@@ -58,30 +59,30 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
           <View style={styles.body}>
             <AddressSearch
               label={t('planner.searchLabel')}
+              placeholder={hasLargeText ? t('planner.searchShort') : undefined}
               initialText={point?.type === 'open' ? point.query : ''}
               near={near}
               onChoose={(address) => pick(placePoint(address))}
               onLink={onLink && openLink}
-            >
-              <Wrap>
-                {offersHere && canLocate ? (
-                  <Button
-                    variant="tonal"
-                    icon="crosshairs-gps"
-                    label={t('planner.here')}
-                    onPress={() => pick(HERE)}
-                    style={styles.way}
+              otherWays={
+                <RowGroup>
+                  {offersHere && canLocate ? (
+                    <ListRow
+                      icon="crosshairs-gps"
+                      iconColor="primary"
+                      title={t('planner.here')}
+                      onPress={() => pick(HERE)}
+                    />
+                  ) : null}
+                  <ListRow
+                    icon="map-marker-plus-outline"
+                    iconColor="primary"
+                    title={t('planner.onMap')}
+                    onPress={() => setOnMap(true)}
                   />
-                ) : null}
-                <Button
-                  variant="tonal"
-                  icon="map-marker-plus-outline"
-                  label={t('planner.onMap')}
-                  onPress={() => setOnMap(true)}
-                  style={styles.way}
-                />
-              </Wrap>
-            </AddressSearch>
+                </RowGroup>
+              }
+            />
           </View>
         </Screen>
       )}
@@ -91,5 +92,4 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1, padding: space.md },
-  way: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,6 +12,11 @@ import { PointRow } from './PointRow';
 import { roleOf, withStop } from '../services/points.utils';
 import type { DraftPoint } from '../types';
 
+const MOVES = [
+  ['up', -1],
+  ['down', 1],
+] as const;
+
 interface PointListProps {
   points: DraftPoint[];
   onChange: (points: DraftPoint[]) => void;
@@ -20,7 +25,7 @@ interface PointListProps {
   hasStart: boolean;
   isLarge?: boolean;
   onLink?: (text: string) => void;
-  /** Beside "Add stop". */
+  /** A button beside the start. */
   children?: ReactNode;
 }
 
@@ -34,6 +39,7 @@ export function PointList({
   children,
 }: PointListProps): ReactElement {
   const [picking, setPicking] = useState<number | 'newStop' | null>(null);
+  const [wantsOrdering, setOrdering] = useState(false);
   const skipped = hasStart ? 0 : 1;
   const roles = points.map((_, index) =>
     roleOf(kindAt(index + skipped, points.length + skipped), index + skipped),
@@ -44,36 +50,49 @@ export function PointList({
   const replacing = (changes: Record<number, DraftPoint>): DraftPoint[] =>
     points.map((point, index) => changes[index] ?? point);
 
-  function stopButtons(index: number): ReactElement {
-    const { label } = roles[index];
-    const moveButton = (direction: 'up' | 'down', to: number): ReactElement | null =>
-      roles[to] && roles[to].kind !== 'start' ? (
-        <IconButton
-          icon={`arrow-${direction}`}
-          label={t(`planner.move.${direction}`, { label })}
-          isLarge={isLarge}
-          onPress={() => onChange(replacing({ [index]: points[to], [to]: points[index] }))}
-        />
-      ) : null;
-    return (
-      <>
-        {moveButton('up', index - 1)}
-        {moveButton('down', index + 1)}
+  const hasStops = roles.some(({ kind }) => kind === 'stop');
+  const isOrdering = wantsOrdering && hasStops;
+
+  function buttonsFor(index: number): ReactNode {
+    const { kind, label } = roles[index];
+    if (kind !== 'stop') return kind === 'start' && points.length > 1 ? children : null;
+    if (!isOrdering) {
+      const remove = (): void => onChange(points.filter((_, other) => other !== index));
+      return (
         <IconButton
           icon="close"
+          color="textMuted"
           label={t('planner.remove', { label })}
           isLarge={isLarge}
-          onPress={() => onChange(points.filter((_, other) => other !== index))}
+          onPress={remove}
         />
-      </>
-    );
+      );
+    }
+    return MOVES.map(([direction, step]) => (
+      <IconButton
+        key={direction}
+        icon={`arrow-${direction}`}
+        color="accent"
+        label={t(`planner.move.${direction}`, { label })}
+        isLarge={isLarge}
+        isDisabled={(roles[index + step]?.kind ?? 'start') === 'start'}
+        onPress={() => onChange(replacing({ [index]: points[index + step], [index + step]: points[index] }))}
+      />
+    ));
   }
 
   return (
-    <View style={styles.list}>
+    <View>
       {points.map((point, index) => (
-        <PointRow key={index} point={point} pointRole={roles[index]} onPress={() => setPicking(index)}>
-          {roles[index].kind === 'stop' ? stopButtons(index) : null}
+        <PointRow
+          key={index}
+          point={point}
+          pointRole={roles[index]}
+          isFirst={index === 0}
+          isLast={index === points.length - 1}
+          onPress={() => setPicking(index)}
+        >
+          {buttonsFor(index)}
         </PointRow>
       ))}
       {roles.at(-1)?.kind === 'destination' ? (
@@ -84,8 +103,17 @@ export function PointList({
             label={t('planner.addStop')}
             isLarge={isLarge}
             onPress={() => setPicking('newStop')}
+            style={styles.action}
           />
-          {children}
+          {hasStops ? (
+            <Button
+              variant="text"
+              label={t(isOrdering ? 'common.done' : 'planner.reorder')}
+              isLarge={isLarge}
+              onPress={() => setOrdering(!isOrdering)}
+              style={styles.action}
+            />
+          ) : null}
         </Wrap>
       ) : null}
       {picking === null ? null : (
@@ -107,6 +135,6 @@ export function PointList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
-  actions: { justifyContent: 'space-between' },
+  actions: { justifyContent: 'space-between', rowGap: 0 },
+  action: { flexShrink: 1, gap: space.lg, paddingHorizontal: space.xs },
 });

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ROUND_TRIP } from '@core/model';
 import { usePreferences } from '@features/preferences';
-import { Chip, SwitchRow, Wrap } from '@shared/components';
+import { Card, Segments, SwitchRow } from '@shared/components';
+import { space } from '@shared/design';
 import { METRES_PER_MILE, numberText, quantityText, t } from '@shared/i18n';
 
 import { changeDraft, useDraft } from '../store/draftStore';
@@ -16,7 +18,7 @@ export function RoundTripOptions(): ReactElement {
       unit: isMetric ? 'km' : 'mi',
     });
   return (
-    <>
+    <Card style={[styles.card, isRoundTrip && styles.open]}>
       <SwitchRow
         icon="autorenew"
         title={t('planner.roundTrip')}
@@ -24,17 +26,19 @@ export function RoundTripOptions(): ReactElement {
         onChange={(isOn) => changeDraft({ isRoundTrip: isOn })}
       />
       {isRoundTrip ? (
-        <Wrap role="radiogroup" aria-label={t('common.distance')}>
-          {ROUND_TRIP.distancesKm.map((km) => (
-            <Chip
-              key={km}
-              label={lengthText(km)}
-              isSelected={km === roundTripKm}
-              onPress={() => changeDraft({ roundTripKm: km })}
-            />
-          ))}
-        </Wrap>
+        <Segments
+          label={t('common.distance')}
+          options={ROUND_TRIP.distancesKm.map((value) => ({ value, label: lengthText(value) }))}
+          value={roundTripKm}
+          onChange={(km) => changeDraft({ roundTripKm: km })}
+          minWidth={52}
+        />
       ) : null}
-    </>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingVertical: space.xs },
+  open: { paddingBottom: space.lg },
+});

@@ -7,25 +7,22 @@ import { Card, IconButton, Screen, showToast } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import { CalculateBar } from '../components/CalculateBar';
-import { PointList } from '../components/PointList';
+import { DraftPoints } from '../components/DraftPoints';
 import { ProfilePicker } from '../components/ProfilePicker';
 import { RoundTripOptions } from '../components/RoundTripOptions';
 import { useCalculation } from '../hooks/useCalculation';
 import { pointsInUse } from '../services/calculation.service';
 import { OPEN } from '../services/points.utils';
-import { openRouteLink } from '../services/routeLink.service';
 import { beginDraft, changeDraft, useDraft } from '../store/draftStore';
 
 export function PlannerScreen(): ReactElement {
   const navigation = useNavigation();
   const draft = useDraft();
   const defaultProfile = usePreferences((settings) => settings.defaultProfile);
-  const { access, fix } = useWhereabouts();
   const profile = draft.profile ?? defaultProfile;
   const calculation = useCalculation(draft, profile);
-  const cannotLocate = access === 'denied' || access === 'off';
+  const cannotLocate = useWhereabouts(({ access }) => access === 'denied' || access === 'off');
   const points = pointsInUse(draft).map((point) => (cannotLocate && point.type === 'here' ? OPEN : point));
-  const [start] = points;
 
   const footer = <CalculateBar {...calculation} isComplete={points.every(({ type }) => type !== 'open')} />;
 
@@ -43,25 +40,8 @@ export function PlannerScreen(): ReactElement {
       actions={<IconButton icon="broom" color="white" label={t('planner.clear')} onPress={clear} />}
       footer={footer}
     >
-      <Card>
-        <PointList
-          points={points}
-          hasStart
-          near={start.type === 'place' ? start.place : fix}
-          onLink={openRouteLink}
-          onChange={(edited) =>
-            changeDraft({ points: draft.isRoundTrip ? [...edited, ...draft.points.slice(1)] : edited })
-          }
-        >
-          <IconButton
-            icon="swap-vertical"
-            color="accent"
-            label={t('planner.swap')}
-            onPress={() => changeDraft({ points: [...draft.points].reverse() })}
-          />
-        </PointList>
-        <RoundTripOptions />
-      </Card>
+      <DraftPoints points={points} />
+      <RoundTripOptions />
       <Card title={t('planner.profile')}>
         <ProfilePicker profile={profile} onChange={(chosen) => changeDraft({ profile: chosen })} />
       </Card>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Route } from '@core/model';
 import { shareRoute } from '@features/library';
 import { editRoute } from '@features/planner';
-import { Card, ListRow } from '@shared/components';
+import { ListRow, RowGroup } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import { setOff } from '../services/setOff.service';
@@ -12,20 +12,16 @@ import { reverseOffered } from '../store/routeEditStore';
 
 interface RouteActionsProps {
   route: Route;
-  onShowPlaces: () => void;
-  onShowTurns: () => void;
 }
 
-export function RouteActions({ route, onShowPlaces, onShowTurns }: RouteActionsProps): ReactElement {
+export function RouteActions({ route }: RouteActionsProps): ReactElement {
   const navigation = useNavigation();
   const handleEdit = (): void => {
     editRoute(route);
     navigation.navigate('Planner', undefined, { pop: true });
   };
   return (
-    <Card style={{ gap: 0 }}>
-      <ListRow icon="map-marker-radius-outline" title={t('routeReady.places')} onPress={onShowPlaces} />
-      <ListRow icon="directions" title={t('routeReady.turns')} onPress={onShowTurns} />
+    <RowGroup>
       <ListRow
         icon="play-circle-outline"
         title={t('routeReady.preview')}
@@ -44,6 +40,6 @@ export function RouteActions({ route, onShowPlaces, onShowTurns }: RouteActionsP
         title={t('routeReady.share')}
         onPress={() => void shareRoute(route)}
       />
-    </Card>
+    </RowGroup>
   );
 }

@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { Route } from '@core/model';
 import { ElevationProfile } from '@features/elevation';
 import { OfflineDownload } from '@features/offline';
 import { PlacesSheet } from '@features/pois';
 import { useRouteWeather, WeatherStrip } from '@features/weather';
-import { Card, Screen } from '@shared/components';
-import { space } from '@shared/design';
+import { Screen, Tile } from '@shared/components';
+import { radius, space, themedStyles } from '@shared/design';
+import { t } from '@shared/i18n';
 
 import { RouteActions } from './RouteActions';
 import { RouteFigures } from './RouteFigures';
@@ -27,6 +28,7 @@ interface RouteDetailsProps {
 }
 
 export function RouteDetails({ route, onBack }: RouteDetailsProps): ReactElement {
+  const styles = useStyles();
   const forecast = useRouteWeather(route);
   const [sheet, setSheet] = useState<'places' | 'turns' | null>(null);
   useRefinement(route);
@@ -55,24 +57,34 @@ export function RouteDetails({ route, onBack }: RouteDetailsProps): ReactElement
       footer={<StartBar route={route} />}
       overlay={sheet && sheets[sheet]}
     >
-      <RouteMap route={route} forecast={forecast} />
-      <ScrollView contentContainerStyle={styles.details}>
+      <RouteMap route={route} forecast={forecast} coveredBelow={radius.xl} />
+      <ScrollView style={styles.panel} contentContainerStyle={styles.details}>
         <RouteFigures route={route} />
         <StageChoice route={route} />
         <RouteNotices route={route} />
-        <Card>
-          <ElevationProfile route={route} onScrub={markOnMap} />
-        </Card>
+        <OfflineDownload route={route} prepare={(signal) => prepareForOffline(route, signal)}>
+          <Tile
+            isRaised
+            icon="map-marker-radius-outline"
+            label={t('routeReady.places')}
+            onPress={() => setSheet('places')}
+          />
+          <Tile isRaised icon="directions" label={t('routeReady.turns')} onPress={() => setSheet('turns')} />
+        </OfflineDownload>
+        <ElevationProfile route={route} onScrub={markOnMap} />
         <WeatherStrip forecast={forecast} />
-        <OfflineDownload route={route} prepare={(signal) => prepareForOffline(route, signal)} />
-        <RouteActions
-          route={route}
-          onShowPlaces={() => setSheet('places')}
-          onShowTurns={() => setSheet('turns')}
-        />
+        <RouteActions route={route} />
       </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ details: { gap: space.md, padding: space.md } });
+const useStyles = themedStyles((palette) => ({
+  panel: {
+    marginTop: -radius.xl,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: palette.page,
+  },
+  details: { gap: space.md, padding: space.md },
+}));

@@ -10,11 +10,14 @@ import { type useRouteWeather, windLines } from '@features/weather';
 
 import { useMapFocus } from '../store/mapFocusStore';
 
-const SHARE_OF_WINDOW = 0.34;
+/** A short screen keeps more of its height for the figures. */
+const SHARE_OF_WINDOW = { usual: 0.34, short: 0.28 };
+const SHORT_WINDOW = 700;
 
 interface RouteMapProps {
   route: Route;
   forecast: ReturnType<typeof useRouteWeather>;
+  coveredBelow: number;
 }
 
 const cornersOf = (route: Route): LatLon[] => {
@@ -25,8 +28,10 @@ const cornersOf = (route: Route): LatLon[] => {
   ];
 };
 
-export function RouteMap({ route, forecast }: RouteMapProps): ReactElement {
-  const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+export function RouteMap({ route, forecast, coveredBelow }: RouteMapProps): ReactElement {
+  const windowHeight = useWindowDimensions().height;
+  const share = SHARE_OF_WINDOW[windowHeight < SHORT_WINDOW ? 'short' : 'usual'];
+  const height = Math.round(windowHeight * share) + coveredBelow;
   const variants = useOffer((offer) => offer.variants);
   const { marker, centre } = useMapFocus();
   const places = usePlacePins(route);
@@ -55,6 +60,7 @@ export function RouteMap({ route, forecast }: RouteMapProps): ReactElement {
     <View style={{ height }}>
       <MapCanvas
         camera={camera}
+        padding={{ bottom: coveredBelow }}
         route={route}
         otherRoutes={others}
         onPressRoute={handlePressRoute}

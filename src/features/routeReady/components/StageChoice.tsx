@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { Route } from '@core/model';
 import { StagePicker } from '@features/library';
-import { Card, Icon, ListRow } from '@shared/components';
-import { space } from '@shared/design';
+import { Icon, ListRow, RowGroup } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import { chooseStages, useRouteEdit } from '../store/routeEditStore';
@@ -23,18 +22,20 @@ export function StageChoice({ route }: StageChoiceProps): ReactElement | null {
     void chooseStages(tour, first, last);
   };
   return (
-    <Card style={{ paddingVertical: space.xs }}>
-      <ListRow
-        icon="format-list-numbered"
-        iconColor="primary"
-        title={t('routeReady.stages')}
-        description={t('routeReady.stagesChosen', { chosen: cut?.count ?? all, all })}
-        trailing={<Icon name="chevron-right" color="textMuted" />}
-        onPress={() => setPicking(true)}
-      />
+    <>
+      <RowGroup>
+        <ListRow
+          icon="format-list-numbered"
+          iconColor="primary"
+          title={t('routeReady.stages')}
+          description={t('routeReady.stagesChosen', { chosen: cut?.count ?? all, all })}
+          trailing={<Icon name="chevron-right" color="textMuted" />}
+          onPress={() => setPicking(true)}
+        />
+      </RowGroup>
       {isPicking ? (
         <StagePicker route={tour} onChoose={handleChoose} onClose={() => setPicking(false)} />
       ) : null}
-    </Card>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Variant } from '@core/model';
 import { useMeasures } from '@features/preferences';
@@ -8,7 +8,9 @@ import { Busy, Notice, Text, Touchable, Wrap } from '@shared/components';
 import { radius, space, themedStyles, useTextScale } from '@shared/design';
 import { durationText, t } from '@shared/i18n';
 
-const CARD_WIDTH = 88;
+/** The screen's width that three cards need at the normal text size. */
+const ROW_WIDTH = 300;
+const MAX_SCALE = 1.5;
 
 interface VariantCardProps {
   variant: Variant;
@@ -18,30 +20,41 @@ interface VariantCardProps {
 function VariantCard({ variant: { key, route, bearingDeg }, isSelected }: VariantCardProps): ReactElement {
   const styles = useStyles();
   const measures = useMeasures();
-  const flexBasis = CARD_WIDTH * useTextScale();
+  const isWide = useWindowDimensions().width < ROW_WIDTH * useTextScale();
   const heading = bearingDeg === undefined ? '' : loopDirectionText(route);
   const distance = measures.distance(route.distanceM);
   const gain = route.hasElevation ? `↑\u00a0${measures.height(route.gainM)}` : t('common.noElevation');
   const time = durationText(route.durationS);
+  const details = [time, gain, heading].filter(Boolean);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       label={[t('routeReady.variant', { key }), heading, distance, gain, time].filter(Boolean).join(', ')}
       onPress={() => selectVariant(key)}
-      style={[styles.card, { flexBasis }, isSelected && styles.selected]}
+      style={[styles.card, isWide && styles.wide, isSelected && styles.selected]}
     >
       <View style={[styles.badge, isSelected && styles.badgeSelected]}>
-        <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+        <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} maxScale={MAX_SCALE}>
           {key}
         </Text>
       </View>
-      <Text variant="heading">{distance}</Text>
-      {[time, gain, heading].filter(Boolean).map((line) => (
-        <Text key={line} variant="label" color="textMuted">
-          {line}
+      <View style={isWide ? styles.beside : styles.below}>
+        <Text variant="heading" maxScale={MAX_SCALE}>
+          {distance}
         </Text>
-      ))}
+        {(isWide ? [details.join(' · ')] : details).map((line) => (
+          <Text
+            key={line}
+            variant="note"
+            color="textMuted"
+            maxScale={MAX_SCALE}
+            style={!isWide && styles.centred}
+          >
+            {line}
+          </Text>
+        ))}
+      </View>
     </Touchable>
   );
 }
@@ -66,6 +79,8 @@ const useStyles = themedStyles((palette) => ({
   cards: { alignItems: 'stretch' },
   card: {
     flexGrow: 1,
+    flexBasis: 0,
+    gap: space.xs,
     alignItems: 'center',
     paddingVertical: space.sm,
     borderRadius: radius.lg,
@@ -73,9 +88,12 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  wide: { flexBasis: '100%', flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
+  below: { alignItems: 'center' },
+  beside: { flex: 1 },
+  centred: { textAlign: 'center' },
   selected: { borderColor: palette.primary, backgroundColor: palette.primaryTint },
   badge: {
-    marginBottom: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
     backgroundColor: palette.fill,

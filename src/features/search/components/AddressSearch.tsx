@@ -17,25 +17,32 @@ const PASTED_LETTERS = 6;
 
 interface AddressSearchProps {
   label: string;
+  placeholder?: string;
   onChoose: (address: Address) => void;
   /** Nearer places rank first. */
   near?: LatLon | null;
   onLink?: (text: string) => void;
-  /** Beside the field. */
+  isFloating?: boolean;
+  /** Beside the field, until the rider types. */
   trailing?: ReactNode;
   /** Takes the keyboard at once, with this text in the field. */
   initialText?: string;
   /** Other ways to choose. They give way to results, which need the room above a keyboard. */
+  otherWays?: ReactNode;
+  /** Below the field, until there is anything to say about the text. */
   children?: ReactNode;
 }
 
 export function AddressSearch({
   label,
+  placeholder = label,
   onChoose,
   near,
   onLink,
+  isFloating,
   trailing,
   initialText,
+  otherWays,
   children,
 }: AddressSearchProps): ReactElement {
   const [text, setText] = useState(initialText ?? '');
@@ -43,6 +50,8 @@ export function AddressSearch({
   const position = readCoordinates(text);
   const query = isLink || position || text.trim().length < MIN_LETTERS ? '' : text.trim();
   const { addresses, error, isLoading, retry } = useAddressMatches(query, near);
+
+  const hasAnswer = Boolean(isLink || position || query);
 
   function finish<Value>(hand: ((value: Value) => void) | undefined, value: Value): void {
     Keyboard.dismiss();
@@ -97,7 +106,9 @@ export function AddressSearch({
         <View style={styles.field}>
           <TextField
             label={label}
+            placeholder={placeholder}
             icon="magnify"
+            isFloating={isFloating}
             value={text}
             onChangeText={handleChange}
             onSubmitEditing={handleSubmit}
@@ -110,24 +121,31 @@ export function AddressSearch({
             }
           />
         </View>
-        {trailing}
+        {text ? null : trailing}
       </View>
-      {isLink || position || query ? (
-        <Card isFloating style={styles.card}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results} tabIndex={0}>
+      {hasAnswer ? (
+        <Card isFloating={isFloating} style={styles.card}>
+          <ScrollView
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.results}
+            tabIndex={0}
+          >
             {results()}
           </ScrollView>
         </Card>
-      ) : null}
-      {typed || isLoading || addresses.length > 0 ? null : children}
+      ) : (
+        children
+      )}
+      {typed || isLoading || addresses.length > 0 ? null : otherWays}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { flexShrink: 1, gap: space.sm },
+  search: { flex: 1, gap: space.sm, pointerEvents: 'box-none' },
   bar: { flexDirection: 'row', gap: space.sm },
   field: { flex: 1 },
-  card: { flexShrink: 1, maxHeight: 360, padding: 0 },
+  card: { flexShrink: 1, padding: 0, overflow: 'hidden' },
   results: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

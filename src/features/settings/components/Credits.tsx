@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
-import { Card, Icon, ListRow } from '@shared/components';
+import { Icon, ListRow, RowGroup } from '@shared/components';
 import { t } from '@shared/i18n';
 
 const CREDITS = [
@@ -14,7 +14,7 @@ const CREDITS = [
 
 export function Credits(): ReactElement {
   return (
-    <Card title={t('settings.about.credits')}>
+    <RowGroup title={t('settings.about.credits')}>
       {CREDITS.map(([role, name, url]) => (
         <ListRow
           key={role}
@@ -24,6 +24,6 @@ export function Credits(): ReactElement {
           onPress={() => void openURL(url)}
         />
       ))}
-    </Card>
+    </RowGroup>
   );
 }

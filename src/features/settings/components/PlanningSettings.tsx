@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ProfilePicker } from '@features/planner';
 import { usePreferences } from '@features/preferences';
-import { Card, Chip, Wrap } from '@shared/components';
+import { Card, Segments } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import { applySetting } from '../services/settings.service';
@@ -14,16 +14,13 @@ export function PlanningSettings(): ReactElement {
   return (
     <>
       <Card title={t('settings.units')}>
-        <Wrap role="radiogroup" aria-label={t('settings.units')}>
-          {UNITS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`settings.${name}`)}
-              isSelected={name === units}
-              onPress={() => applySetting({ units: name })}
-            />
-          ))}
-        </Wrap>
+        <Segments
+          label={t('settings.units')}
+          options={UNITS.map((value) => ({ value, label: t(`settings.${value}`) }))}
+          value={units}
+          onChange={(chosen) => applySetting({ units: chosen })}
+          minWidth={80}
+        />
       </Card>
       <Card title={t('settings.defaultProfile')}>
         <ProfilePicker

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useHealthAvailable } from '@features/health';
 import { usePreferences } from '@features/preferences';
-import { Card, SwitchRow } from '@shared/components';
+import { RowGroup, SwitchRow } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import { applySetting, switchHealth } from '../services/settings.service';
@@ -11,7 +11,7 @@ export function RideSettings(): ReactElement {
   const { medals, health } = usePreferences();
   const isHealthAvailable = useHealthAvailable();
   return (
-    <Card title={t('settings.rides')}>
+    <RowGroup title={t('settings.rides')}>
       <SwitchRow
         icon="medal-outline"
         title={t('settings.medals')}
@@ -28,6 +28,6 @@ export function RideSettings(): ReactElement {
           onChange={(isOn) => void switchHealth(isOn)}
         />
       ) : null}
-    </Card>
+    </RowGroup>
   );
 }

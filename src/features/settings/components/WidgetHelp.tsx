@@ -8,8 +8,14 @@ export function WidgetHelp(): ReactElement {
   const system = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
   return (
     <Card title={t('settings.widgets')}>
-      <Text color="textMuted">{t(`settings.widgetHelp.${system}`)}</Text>
-      {system === 'web' ? null : <Text color="textMuted">{t('settings.shortcutHelp')}</Text>}
+      <Text variant="note" color="textMuted">
+        {t(`settings.widgetHelp.${system}`)}
+      </Text>
+      {system === 'web' ? null : (
+        <Text variant="note" color="textMuted">
+          {t('settings.shortcutHelp')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 
 import { TileStorageRows } from '@features/offline';
 import { PlaceStorageRow } from '@features/pois';
-import { Card, Icon, ListRow, Screen } from '@shared/components';
+import { Icon, ListRow, RowGroup, Screen } from '@shared/components';
 import { t } from '@shared/i18n';
 
+import { CueDistanceSettings } from '../components/CueDistanceSettings';
 import { GuidanceSettings } from '../components/GuidanceSettings';
 import { PlanningSettings } from '../components/PlanningSettings';
 import { RideSettings } from '../components/RideSettings';
@@ -16,14 +17,15 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <GuidanceSettings />
+      <CueDistanceSettings />
       <PlanningSettings />
       <RideSettings />
-      <Card title={t('settings.storage')}>
+      <RowGroup title={t('settings.storage')}>
         <TileStorageRows />
         <PlaceStorageRow />
-      </Card>
+      </RowGroup>
       <WidgetHelp />
-      <Card>
+      <RowGroup>
         <ListRow
           icon="information-outline"
           title={t('settings.about.title')}
@@ -31,7 +33,7 @@ export function SettingsScreen(): ReactElement {
           trailing={<Icon name="chevron-right" color="textMuted" />}
           onPress={() => navigation.navigate('About')}
         />
-      </Card>
+      </RowGroup>
     </Screen>
   );
 }

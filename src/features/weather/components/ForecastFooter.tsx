@@ -22,7 +22,7 @@ export function ForecastFooter({ reachesEnd, isLarge = false }: ForecastFooterPr
   return (
     <View>
       {reachesEnd ? null : (
-        <Text variant="label" color="textMuted">
+        <Text variant="note" color="textMuted">
           {t('weather.stretch', { distance: distance(WEATHER_AHEAD_M) })}
         </Text>
       )}

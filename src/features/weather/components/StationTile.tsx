@@ -9,6 +9,8 @@ import { radius, space, themedStyles } from '@shared/design';
 import { WindArrow } from './WindArrow';
 import { stationTexts } from '../utils/stationTexts.utils';
 
+const MAX_SCALE = 1.5;
+
 interface StationTileProps {
   station: StationWeather;
   place: string;
@@ -24,18 +26,26 @@ export function StationTile({ station, place }: StationTileProps): ReactElement 
       aria-label={[place, time, temperature, rainAndWind].join(', ')}
       style={styles.tile}
     >
-      <Text variant="label">{place}</Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="label" maxScale={MAX_SCALE}>
+        {place}
+      </Text>
+      <Text variant="caption" color="textMuted" maxScale={MAX_SCALE}>
         {time}
       </Text>
-      <Text variant="heading">{temperature}</Text>
+      <Text variant="heading" maxScale={MAX_SCALE}>
+        {temperature}
+      </Text>
       <View style={styles.figure}>
         <Icon name="water-outline" size={18} color="accent" />
-        <Text variant="label">{rainRisk}</Text>
+        <Text variant="label" maxScale={MAX_SCALE}>
+          {rainRisk}
+        </Text>
       </View>
       <View style={styles.figure}>
         <WindArrow fromDeg={station.windDirDeg} size={18} />
-        <Text variant="label">{windSpeed}</Text>
+        <Text variant="label" maxScale={MAX_SCALE}>
+          {windSpeed}
+        </Text>
       </View>
     </View>
   );
@@ -45,7 +55,8 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: space.xs,
+    minWidth: 88,
+    gap: 2,
     padding: space.sm,
     borderRadius: radius.md,
     backgroundColor: palette.fill,

@@ -4,7 +4,7 @@ import type { Route } from '@core/model';
 import type { StationWeather } from '@core/weather';
 import { useMeasures } from '@features/preferences';
 import { ListRow, Sheet, Text } from '@shared/components';
-import { useTextScale } from '@shared/design';
+import { useHasLargeText } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { ForecastFooter } from './ForecastFooter';
@@ -12,8 +12,6 @@ import { ForecastNotice } from './ForecastNotice';
 import { WindArrow } from './WindArrow';
 import { useRouteWeather } from '../hooks/useRouteWeather';
 import { stationTexts } from '../utils/stationTexts.utils';
-
-const LARGE_TEXT_SCALE = 1.4;
 
 interface StationRowProps {
   station: StationWeather;
@@ -24,7 +22,7 @@ interface StationRowProps {
 function StationRow({ station, place }: StationRowProps): ReactElement {
   const { time, temperature, rainAndWind } = stationTexts(station, useMeasures());
   const { windDirDeg, bearingDeg } = station;
-  const hasRoom = useTextScale() < LARGE_TEXT_SCALE;
+  const hasRoom = !useHasLargeText();
   return (
     <ListRow
       title={`${time} · ${place}`}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMeasures } from '@features/preferences';
 import { Card } from '@shared/components';
@@ -29,18 +29,22 @@ export function WeatherStrip({ forecast }: WeatherStripProps): ReactElement {
 
   return (
     <Card title={t('weather.title')} style={styles.card}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.tiles}>
+      <ScrollView horizontal tabIndex={0} style={styles.strip} contentContainerStyle={styles.tiles}>
         {stations.map((station, index) => (
           <StationTile key={station.alongM} station={station} place={placeOf(index)} />
         ))}
       </ScrollView>
-      <WindLegend winds={winds} />
-      <ForecastFooter reachesEnd={reachesEnd} />
+      <View>
+        <WindLegend winds={winds} />
+        <ForecastFooter reachesEnd={reachesEnd} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.xs },
-  tiles: { flexGrow: 1, gap: space.sm },
+  card: { paddingBottom: 0 },
+  // Out to the card's edges, so that a cut tile shows that more follow.
+  strip: { marginHorizontal: -space.lg },
+  tiles: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
 });

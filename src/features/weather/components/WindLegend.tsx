@@ -21,14 +21,16 @@ export function WindLegend({ winds }: WindLegendProps): ReactElement {
     winds.reduce((sum, { wind, fromM, toM }) => (wind === wanted ? sum + toM - fromM : sum), 0);
   return (
     <Wrap style={styles.legend}>
-      {(['head', 'tail'] as const).map((wind) => (
-        <View key={wind} style={styles.entry}>
-          <View style={[styles.swatch, { backgroundColor: palette[WIND_COLORS[wind]] }]} />
-          <Text variant="label" style={styles.text}>
-            {`${t(`weather.wind.${wind}`)} ${distance(totalM(wind))}`}
-          </Text>
-        </View>
-      ))}
+      {(['head', 'tail'] as const)
+        .filter((wind) => totalM(wind) > 0)
+        .map((wind) => (
+          <View key={wind} style={styles.entry}>
+            <View style={[styles.swatch, { backgroundColor: palette[WIND_COLORS[wind]] }]} />
+            <Text variant="note" style={styles.text}>
+              {`${t(`weather.wind.${wind}`)} ${distance(totalM(wind))}`}
+            </Text>
+          </View>
+        ))}
     </Wrap>
   );
 }

@@ -121,7 +121,7 @@ export const de: typeof en = {
     credits: 'Quellen',
     osm: 'Karten, Routen, Adressen und Orte (ODbL)',
     tiles: 'Kartenkacheln',
-    router: 'Routenberechnung',
+    router: 'Routen',
     geocoder: 'Adresssuche',
     weather: 'Vorhersagen (CC BY 4.0)',
   },
