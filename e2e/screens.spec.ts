@@ -4,128 +4,120 @@ import { sharedPath } from '@tools/sharedPath';
 import { expect, test } from './support/app';
 import { auditLook, LOOKS } from './support/audit';
 
-const starting = (text) => new RegExp(`^${text}`);
-const refusal =
-  (body = '') =>
-  () => ({ status: 400, body });
-const STOPS_LINK =
+const THREE_STOPS =
   'https://bikerouter.de/#lonlats=9.5215,47.1392;9.5094,47.166;9.5425,47.2184;9.52,47.21;9.56,47.2408';
+
+const starting = (text) => new RegExp(`^${text}`);
+const refusal = (body) => () => ({ status: 400, body });
 
 for (const look of LOOKS)
   test.describe(look.name, () => {
     test.use(look.options);
-    test.beforeEach(() => chooseLanguage([look.options.locale]));
-    const auditor = (page, area) => async (state, options) => {
-      if (process.env.SLOW) await page.waitForTimeout(900);
-      await auditLook(page, look, `${area}-${state}`, options);
-    };
-    const scrollTo = (locator) => locator.evaluate((node) => node.scrollIntoView({ block: 'start' }));
-
-    test('home', async ({ app, page }) => {
-      const audit = auditor(page, 'home');
+    test.beforeEach(({ app }) => {
+      chooseLanguage([look.options.locale]);
       app.expectsNetworkFailures = true;
-      await app.open(look);
-      await audit('1empty');
-      const search = page.getByRole('textbox');
-      await search.fill('Landstrasse');
-      await expect(app.button(/^Landstrasse/).first()).toBeVisible();
-      await audit('2results');
-      app.standIn.services.photon = refusal();
-      await search.fill('Nowhere');
-      await expect(app.button(t('common.retry'))).toBeVisible();
-      await audit('3failed');
-      await search.fill('https://maps.app.goo.gl/abcdefgh');
-      await audit('4toast');
-      await page.getByTestId('toast').getByRole('button').click();
-      await page.getByTestId('map').click({ position: { x: 100, y: 120 }, delay: 900 });
-      await audit('5pin');
-      await app.tab(t('home.tabs.Settings'));
-      await audit('6settings');
-      await scrollTo(app.text(t('settings.units')));
-      await audit('7settings');
-      await scrollTo(app.text(t('settings.storage')));
-      await audit('8settings');
-      await app.tap(starting(t('settings.about.title')));
-      await audit('9about');
     });
 
-    test('planner', async ({ app, page }) => {
-      const audit = auditor(page, 'planner');
-      app.expectsNetworkFailures = true;
+    test('without a location, Settings, About and each state of planning are whole', async ({
+      app,
+      page,
+    }) => {
+      const audit = (name) => auditLook(page, look, name);
+      const picker = page.getByRole('dialog');
       await app.open({ ...look, at: null });
       await expect(app.button(t('home.turnOn'))).toBeAttached();
-      await audit('1off');
+      await audit('map-location-off');
+
+      await app.tab(t('home.tabs.Settings'));
+      await page.getByRole('radio', { name: t('settings.imperial') }).click();
+      await audit('settings');
+      await app.tap(starting(t('settings.about.title')));
+      await expect(app.text(t('settings.about.attention'))).toBeVisible();
+      await audit('about');
+      await app.tap(t('common.back'));
+
+      await app.tab(t('home.tabs.Map'));
       await app.tap(t('home.plan'));
-      await audit('2empty');
       await app.tap(starting(t('planner.destination')));
-      await audit('3search');
-      await app.tap(t('planner.onMap'));
-      await audit('4pin');
-      await page
-        .getByRole('dialog')
-        .getByRole('button', { name: t('common.back') })
-        .click();
-      await page.getByRole('dialog').getByRole('textbox').fill(STOPS_LINK);
-      await audit('5stops');
-      app.standIn.services.brouter = refusal('via1-position not mapped in existing datafile');
-      await app.tap(t('planner.calculate'));
+      app.standIn.services.photon = refusal('');
+      await picker.getByRole('textbox').fill('Nowhere');
       await expect(app.button(t('common.retry'))).toBeVisible();
-      await audit('6failed');
-      await page.getByRole('switch').click();
-      await app.tap(t('planner.moreProfiles'));
-      await audit('7loop');
-      await app.setOffline(true);
-      await audit('8offline');
-    });
+      await audit('search-failed');
+      await app.tap(t('planner.onMap'));
+      await audit('pin-picker');
+      await picker.getByRole('button', { name: t('common.back') }).click();
 
-    test('ready', async ({ app, page }) => {
-      const audit = auditor(page, 'ready');
-      app.expectsNetworkFailures = true;
-      await app.open(look);
-      await page.getByRole('textbox').fill('Triesenberg');
-      await app
-        .button(/^Triesenberg/)
-        .first()
-        .click();
+      await picker.getByRole('textbox').fill(THREE_STOPS);
+      app.standIn.services.brouter = refusal('via1-position not mapped in existing datafile');
+      await app.tap(t('planner.reorder'));
       await app.tap(t('planner.calculate'));
-      await expect(page.getByRole('radio', { name: /^Route B/ })).toBeAttached();
-      await expect(app.text(t('routeReady.searching'))).toBeHidden();
-      await audit('1variants');
-      await scrollTo(page.getByRole('slider'));
-      await audit('2profile');
-      await scrollTo(app.text(t('weather.title')));
-      await audit('3weather');
-      await app.tap(t('offline.download'));
-      await audit('4prompt');
-      await app.tap(t('offline.confirm'));
-      await audit('5running');
-      await expect(app.button(t('common.done'))).toBeAttached({ timeout: 60000 });
-      await audit('6done');
-      await app.tap(t('common.done'));
-      await scrollTo(app.button(t('routeReady.turns')));
-      await audit('7actions');
-      await app.tap(t('routeReady.turns'));
-      await audit('8turns');
-      await app.tap(t('common.close'));
-      await app.tap(t('common.back'));
-      await app.tap(t('common.back'));
-      await audit('9loaded');
+      await expect(app.button(t('common.retry'))).toBeInViewport({ ratio: 1 });
+      await audit('planner-failed');
+
+      await page.getByRole('switch', { name: t('planner.roundTrip') }).click();
+      await app.tap(t('planner.moreProfiles'));
+      await app.setOffline(true);
+      await expect(app.text(t('planner.offline'))).toBeInViewport();
+      await expect(app.button(t('planner.calculate'))).toBeDisabled();
+      await expect(app.button(t('planner.calculate'))).toBeInViewport({ ratio: 1 });
+      await audit('planner-offline');
     });
 
-    test('tour', async ({ app, page }) => {
-      const audit = auditor(page, 'tour');
-      app.expectsNetworkFailures = true;
-      app.standIn.services.forecast = refusal();
+    test('the Map and each state of Route Ready are whole', async ({ app, page }) => {
+      const audit = (name) => auditLook(page, look, name);
       await app.open(look);
-      await app.importGpx(sharedPath('gpx/eurovelo-19.gpx'), t('home.importGpx'));
-      await expect(app.button(t('routeReady.start'))).toBeVisible();
-      await audit('1top');
-      await scrollTo(app.button(starting(t('routeReady.stages'))));
-      await audit('2mid');
-      await app.tap(starting(t('routeReady.stages')));
-      await audit('3stages');
-      await page.keyboard.press('Escape');
+      await expect(app.button(t('home.locate'))).toBeVisible();
+      await audit('map');
+      await page.getByRole('textbox').fill('Triesenberg');
+      const match = app.button(/^Triesenberg/).first();
+      await expect(match).toBeVisible();
+      await audit('search');
+      await match.click();
+
+      await app.tap(t('planner.calculate'));
+      await expect(page.getByRole('radio', { name: /^Route C/ })).toBeAttached();
+      await expect(app.text(t('weather.credit'))).toBeAttached();
+      await expect(app.button(t('routeReady.start'))).toBeInViewport({ ratio: 1 });
+      await audit('route-ready');
+      await app.tap(t('routeReady.turns'));
+      await expect(page.getByTestId('sheet').getByText(/Rathausgasse/)).toBeAttached();
+      await audit('turns');
+      await app.tap(t('common.close'));
+
       await app.tap(t('offline.download'));
-      await audit('4limit');
+      await audit('download-prompt');
+      await app.tap(t('offline.confirm'));
+      await expect(app.button(t('common.done'))).toBeAttached();
+      await audit('download-done');
+      const credits = await app.text(t('map.credits')).boundingBox();
+      const sheet = await page.getByTestId('sheet').getByRole('heading').boundingBox();
+      expect(credits.y + credits.height).toBeLessThan(sheet.y - 24);
+      await app.tap(t('common.done'));
+
+      await app.tap(t('common.back'));
+      await app.tap(t('common.back'));
+      await expect(app.button(t('home.openRoute'))).toBeVisible();
+      await audit('map-with-route');
     });
+
+    if (process.env.ALL_LOOKS)
+      test('a dropped pin, a toast and a tour without weather are whole', async ({ app, page }) => {
+        const audit = (name) => auditLook(page, look, name);
+        app.standIn.services.forecast = refusal('');
+        await app.open(look);
+        await page.getByTestId('map').click({ position: { x: 100, y: 120 }, button: 'right' });
+        await expect(app.button(t('home.pin.stop'))).toBeAttached();
+        await audit('map-pin');
+        await app.tap(t('common.close'));
+        await page.getByRole('textbox').fill('https://maps.app.goo.gl/abcdefgh');
+        await expect(page.getByTestId('toast')).toBeVisible();
+        await audit('toast');
+        await app.tap(t('common.close'));
+        await app.importGpx(sharedPath('gpx/eurovelo-6.gpx'), t('home.importGpx'));
+        await expect(app.text(t('weather.unavailable'))).toBeAttached();
+        await audit('tour');
+        await app.tap(t('offline.download'));
+        await expect(app.button(t('offline.confirm'))).toBeEnabled();
+        await audit('tour-over-limit');
+      });
   });

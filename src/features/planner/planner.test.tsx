@@ -64,7 +64,7 @@ test('on the road, stops are added by pin, reordered and removed', async () => {
       asRoutePoints([place('', 0), place('Shop', 1), place('Work', 2)]).slice(1),
     );
     edited = points.map(({ kind, label }) => `${kind} ${label}`);
-    return <StopsEditor points={points} onChange={setPoints} near={at(0, 0)} isLarge />;
+    return <StopsEditor points={points} onChange={setPoints} near={at(0, 0)} />;
   }
   renderInApp(<Editor />);
   press('Add stop');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -6,7 +6,7 @@ import { type PaletteColor, radius, space, target, usePalette } from '@shared/de
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { IsRiding, Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'riding' | 'danger' | 'tonal' | 'neutral' | 'text';
 
@@ -37,7 +37,7 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
-  variant = 'primary',
+  variant,
   icon,
   isLarge = false,
   isDisabled = false,
@@ -45,7 +45,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
-  const usual = VARIANTS[variant];
+  const isRiding = useContext(IsRiding);
+  const usual = VARIANTS[variant ?? (isRiding ? 'riding' : 'primary')];
   const { ground, ink } = isDisabled && usual.ground ? DISABLED : usual;
   return (
     <Touchable

@@ -13,6 +13,7 @@ interface ChipProps {
   icon?: IconName;
   /** 'checkbox' where several can be chosen. */
   role?: 'radio' | 'checkbox';
+  /** While riding: larger, and blue for its contrast. */
   isLarge?: boolean;
 }
 
@@ -25,14 +26,17 @@ export function Chip({
   isLarge = false,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const ink = isSelected ? 'onPrimary' : 'text';
+  const selected = isLarge
+    ? ({ style: styles.riding, ink: 'onAccent' } as const)
+    : ({ style: styles.selected, ink: 'onPrimary' } as const);
+  const ink = isSelected ? selected.ink : 'text';
   return (
     <Touchable
       label={label}
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, isLarge && styles.large]}
+      style={[styles.chip, isSelected && selected.style, isLarge && styles.large]}
     >
       {icon ? <Icon name={icon} size={20} color={ink} /> : null}
       <Text variant="label" color={ink} style={styles.label}>
@@ -56,6 +60,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   selected: { borderColor: palette.primary, backgroundColor: palette.primary },
+  riding: { borderColor: palette.accent, backgroundColor: palette.accent },
   large: { minHeight: target.riding, minWidth: target.riding },
   label: { flexShrink: 1 },
 }));

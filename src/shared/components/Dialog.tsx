@@ -106,6 +106,8 @@ const useStyles = themedStyles((palette) => ({
     gap: space.lg,
     padding: space.xl,
     borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: palette.edge,
     backgroundColor: palette.surface,
     ...shadow.floating,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type PaletteColor, radius, space, useHasLargeText, usePalette } from '@shared/design';
+import { type PaletteColor, radius, space, target, useHasLargeText, usePalette } from '@shared/design';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -38,7 +38,7 @@ export function Notice({ text, tone = 'info', icon, action }: NoticeProps): Reac
           {text}
         </Text>
       </View>
-      {action ? <Button variant="text" {...action} /> : null}
+      {action ? <Button variant="text" style={styles.action} {...action} /> : null}
     </View>
   );
 }
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
+  action: { minHeight: target.riding },
   text: { flex: 1 },
 });

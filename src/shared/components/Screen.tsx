@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { t } from '@shared/i18n';
 import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { IsRiding } from './Touchable';
 
 interface ScreenProps {
   title: string;
@@ -20,6 +21,8 @@ interface ScreenProps {
   scrolls?: boolean;
   /** Sheets, which cover header and footer too. */
   overlay?: ReactNode;
+  /** Blue, with targets for gloves. Screens that open from it are too. */
+  isRiding?: boolean;
   children: ReactNode;
 }
 
@@ -30,44 +33,51 @@ export function Screen({
   footer,
   scrolls = true,
   overlay,
+  isRiding = false,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isRidden = useContext(IsRiding) || isRiding;
   return (
-    <View style={styles.screen}>
-      <View style={[styles.header, { paddingTop: top }]}>
-        {onBack ? (
-          <IconButton icon="arrow-left" label={t('common.back')} color="white" onPress={onBack} />
-        ) : null}
-        <View style={[styles.titleBox, !onBack && styles.titleAlone]}>
-          <Text variant="heading" role="heading" color="white" maxScale={1.4} numberOfLines={2}>
-            {title}
-          </Text>
-        </View>
-        {actions}
-      </View>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              onBack && !footer && { paddingBottom: bottom + space.lg },
-            ]}
-          >
-            <Deferred>{children}</Deferred>
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>
-            <Deferred>{children}</Deferred>
+    <IsRiding value={isRidden}>
+      {' '}
+      <View style={styles.screen}>
+        <View style={[styles.header, isRidden && styles.ridingHeader, { paddingTop: top }]}>
+          {onBack ? (
+            <IconButton icon="arrow-left" label={t('common.back')} color="white" onPress={onBack} />
+          ) : null}
+          <View style={[styles.titleBox, !onBack && styles.titleAlone]}>
+            <Text variant="heading" role="heading" color="white" maxScale={1.4} numberOfLines={2}>
+              {title}
+            </Text>
           </View>
-        )}
-        {footer ? <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View> : null}
-      </KeyboardAvoidingView>
-      {overlay}
-    </View>
+          {actions}
+        </View>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                onBack && !footer && { paddingBottom: bottom + space.lg },
+              ]}
+            >
+              <Deferred>{children}</Deferred>
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>
+              <Deferred>{children}</Deferred>
+            </View>
+          )}
+          {footer ? (
+            <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View>
+          ) : null}
+        </KeyboardAvoidingView>
+        {overlay}
+      </View>
+    </IsRiding>
   );
 }
 
@@ -80,6 +90,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.xs,
     backgroundColor: palette.header,
   },
+  ridingHeader: { backgroundColor: palette.cue },
   titleBox: { flex: 1, minHeight: target.riding, justifyContent: 'center', paddingHorizontal: space.xs },
   titleAlone: { paddingLeft: space.md },
   content: { flexGrow: 1, gap: space.md, padding: space.md },

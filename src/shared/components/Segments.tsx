@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 /** The margins of the page and of the card around the control. */
 const MARGINS = 2 * (space.md + space.lg);
 
+const MAX_SCALE = 1.6;
+
 interface SegmentsProps<Value> {
   label: string;
   options: { value: Value; label: string; icon?: IconName }[];
@@ -30,7 +32,7 @@ export function Segments<Value>({
   const styles = useStyles();
   const fitting = Math.max(
     1,
-    Math.floor((useWindowDimensions().width - MARGINS) / (minWidth * useTextScale())),
+    Math.floor((useWindowDimensions().width - MARGINS) / (minWidth * Math.min(useTextScale(), MAX_SCALE))),
   );
   const columns = Math.ceil(options.length / Math.ceil(options.length / fitting));
   return (
@@ -52,7 +54,7 @@ export function Segments<Value>({
             ]}
           >
             {option.icon ? <Icon name={option.icon} color={ink} /> : null}
-            <Text variant="label" color={ink} style={styles.label}>
+            <Text variant="label" color={ink} maxScale={MAX_SCALE} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>

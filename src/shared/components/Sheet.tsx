@@ -108,6 +108,10 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.xs,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderTopWidth: 1,
+    borderColor: palette.edge,
   },
   handle: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import {
@@ -13,6 +13,7 @@ import {
 } from '@shared/design';
 
 import { Icon, type IconName } from './Icon';
+import { IsRiding } from './Touchable';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** For screen readers, and the placeholder unless one is given. */
@@ -36,6 +37,7 @@ export function TextField({
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const hasLargeText = useHasLargeText();
+  const minHeight = useContext(IsRiding) ? target.riding : target.normal;
   return (
     <View style={[styles.field, isFloating && shadow.floating, isFocused && styles.focused]}>
       {icon && !hasLargeText ? <Icon name={icon} color="textMuted" /> : null}
@@ -52,7 +54,7 @@ export function TextField({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={styles.input}
+        style={[styles.input, { minHeight }]}
         {...rest}
       />
       {trailing}
@@ -75,7 +77,6 @@ const useStyles = themedStyles((palette) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: target.normal,
     fontSize: typeStyle('body').fontSize,
     color: palette.text,
     outlineStyle: 'solid',

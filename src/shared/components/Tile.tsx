@@ -32,7 +32,7 @@ export function Tile({ label, icon, onPress, isRaised = false }: TileProps): Rea
       <Text
         variant="label"
         color={isRaised ? 'text' : 'primary'}
-        maxScale={1.8}
+        maxScale={1.6}
         style={isWide ? styles.beside : styles.below}
       >
         {label}

@@ -83,6 +83,7 @@ export const darkPalette: Palette = {
   onDanger: '#4A0A0A',
   dangerTint: '#3F1A1A',
   cautionTint: '#3B2A10',
+  gradeSevere: '#C44A9B',
   edge: '#4A504A',
   inverse: '#E6E9E6',
   onInverse: '#1A1A1A',

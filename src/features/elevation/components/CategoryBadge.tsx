@@ -10,7 +10,9 @@ import { gradeColor } from '../services/climbText.utils';
 
 interface CategoryBadgeProps {
   climb: Climb;
-  /** Only the category's own sign, for a chart. */
+  /** Only the category's own sign. */
+  isBrief?: boolean;
+  /** For a chart. */
   isSmall?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -18,14 +20,22 @@ interface CategoryBadgeProps {
 export const SMALL_BADGE = { width: 28, height: 20 };
 
 /** The gradient colours only the rim, because not all of its colours can carry text. */
-export function CategoryBadge({ climb, isSmall = false, style }: CategoryBadgeProps): ReactElement {
+export function CategoryBadge({
+  climb,
+  isSmall = false,
+  isBrief = isSmall,
+  style,
+}: CategoryBadgeProps): ReactElement {
   const palette = usePalette();
   const { category, avgGradePct } = climb;
   const colors = { borderColor: palette[gradeColor(avgGradePct)], backgroundColor: palette.surface };
   return (
-    <View aria-hidden style={[styles.badge, isSmall ? SMALL_BADGE : styles.large, colors, style]}>
+    <View
+      aria-hidden
+      style={[styles.badge, isSmall ? SMALL_BADGE : styles.large, !isBrief && styles.wide, colors, style]}
+    >
       <Text variant={isSmall ? 'caption' : 'strong'} maxScale={isSmall ? 1 : 1.2} style={styles.sign}>
-        {isSmall || category === 'HC' ? category : t('elevation.categoryShort', { category })}
+        {isBrief || category === 'HC' ? category : t('elevation.categoryShort', { category })}
       </Text>
     </View>
   );
@@ -33,6 +43,7 @@ export function CategoryBadge({ climb, isSmall = false, style }: CategoryBadgePr
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: radius.sm },
-  large: { minWidth: 60, minHeight: 32, paddingHorizontal: 4, borderWidth: 3 },
+  large: { minWidth: 40, minHeight: 32, paddingHorizontal: 4, borderWidth: 3 },
+  wide: { minWidth: 60 },
   sign: { fontWeight: '700' },
 });

@@ -45,7 +45,7 @@ export function NextClimb({ route, progressM }: NextClimbProps): ReactElement | 
       aria-label={`${categoryText(climb)}, ${headline}, ${detail}`}
       style={styles.card}
     >
-      <CategoryBadge climb={climb} isSmall={isClimbing} />
+      <CategoryBadge climb={climb} isBrief={isClimbing} />
       {isClimbing ? (
         <ClimbProgress route={route} heights={heights} climb={climb} progressM={progressM} />
       ) : null}

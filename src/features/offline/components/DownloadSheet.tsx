@@ -84,6 +84,6 @@ export function DownloadSheet({ pack, onResume, onClose }: DownloadSheetProps): 
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.sm },
+  body: { gap: space.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
 });

@@ -29,7 +29,7 @@ export function OfflineStatus({ routeId }: OfflineStatusProps): ReactElement | n
   return (
     <View style={styles.line}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="label" color={color} style={styles.text}>
+      <Text variant="label" color={color} maxScale={1.5} style={styles.text}>
         {statusText(pack, units)}
       </Text>
     </View>

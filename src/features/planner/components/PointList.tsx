@@ -21,9 +21,8 @@ interface PointListProps {
   points: DraftPoint[];
   onChange: (points: DraftPoint[]) => void;
   near?: LatLon | null;
-  /** On the road there is no start to choose, and targets are larger. */
+  /** On the road there is no start to choose. */
   hasStart: boolean;
-  isLarge?: boolean;
   onLink?: (text: string) => void;
   /** A button beside the start. */
   children?: ReactNode;
@@ -34,7 +33,6 @@ export function PointList({
   onChange,
   near,
   hasStart,
-  isLarge,
   onLink,
   children,
 }: PointListProps): ReactElement {
@@ -59,13 +57,7 @@ export function PointList({
     if (!isOrdering) {
       const remove = (): void => onChange(points.filter((_, other) => other !== index));
       return (
-        <IconButton
-          icon="close"
-          color="textMuted"
-          label={t('planner.remove', { label })}
-          isLarge={isLarge}
-          onPress={remove}
-        />
+        <IconButton icon="close" color="textMuted" label={t('planner.remove', { label })} onPress={remove} />
       );
     }
     return MOVES.map(([direction, step]) => (
@@ -74,7 +66,6 @@ export function PointList({
         icon={`arrow-${direction}`}
         color="accent"
         label={t(`planner.move.${direction}`, { label })}
-        isLarge={isLarge}
         isDisabled={(roles[index + step]?.kind ?? 'start') === 'start'}
         onPress={() => onChange(replacing({ [index]: points[index + step], [index + step]: points[index] }))}
       />
@@ -101,7 +92,6 @@ export function PointList({
             variant="text"
             icon="plus"
             label={t('planner.addStop')}
-            isLarge={isLarge}
             onPress={() => setPicking('newStop')}
             style={styles.action}
           />
@@ -109,7 +99,6 @@ export function PointList({
             <Button
               variant="text"
               label={t(isOrdering ? 'common.done' : 'planner.reorder')}
-              isLarge={isLarge}
               onPress={() => setOrdering(!isOrdering)}
               style={styles.action}
             />

@@ -12,23 +12,14 @@ interface StopsEditorProps {
   points: RoutePoint[];
   onChange: (points: RoutePoint[]) => void;
   near?: LatLon | null;
-  isLarge?: boolean;
 }
 
-export function StopsEditor({ points, onChange, near, isLarge }: StopsEditorProps): ReactElement {
+export function StopsEditor({ points, onChange, near }: StopsEditorProps): ReactElement {
   const handleChange = (edited: DraftPoint[]): void =>
     onChange(
       edited.flatMap((point, index) =>
         point.type === 'place' ? { ...point.place, kind: kindAt(index + 1, edited.length + 1) } : [],
       ),
     );
-  return (
-    <PointList
-      points={points.map(placePoint)}
-      onChange={handleChange}
-      near={near}
-      hasStart={false}
-      isLarge={isLarge}
-    />
-  );
+  return <PointList points={points.map(placePoint)} onChange={handleChange} near={near} hasStart={false} />;
 }

@@ -33,6 +33,7 @@ export function StopsPanel({ onApply, onClose }: StopsPanelProps): ReactElement 
     <Screen
       title={t('ride.changeStops')}
       onBack={onClose}
+      isRiding
       footer={
         <Button
           label={t('ride.updateRoute')}
@@ -46,7 +47,7 @@ export function StopsPanel({ onApply, onClose }: StopsPanelProps): ReactElement 
       {isOnline ? null : (
         <Notice tone="caution" icon="cloud-off-outline" text={t('guidance.needsConnection')} />
       )}
-      <StopsEditor points={points} onChange={setEdited} near={searchNear} isLarge />
+      <StopsEditor points={points} onChange={setEdited} near={searchNear} />
     </Screen>
   );
 }

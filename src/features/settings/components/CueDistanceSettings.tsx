@@ -12,7 +12,7 @@ const CUE_NAMES = ['first', 'second', 'last'] as const;
 /** The slider works in the rider's own unit, so that every step changes the figure. */
 const SCALES = {
   metric: { unit: 'm', unitM: 1, step: 10 },
-  imperial: { unit: 'ft', unitM: METRES_PER_FOOT, step: 20 },
+  imperial: { unit: 'ft', unitM: METRES_PER_FOOT, step: 25 },
 };
 
 export function CueDistanceSettings(): ReactElement {

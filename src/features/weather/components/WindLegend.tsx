@@ -26,7 +26,7 @@ export function WindLegend({ winds }: WindLegendProps): ReactElement {
         .map((wind) => (
           <View key={wind} style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor: palette[WIND_COLORS[wind]] }]} />
-            <Text variant="note" style={styles.text}>
+            <Text variant="note" maxScale={1.5} style={styles.text}>
               {`${t(`weather.wind.${wind}`)} ${distance(totalM(wind))}`}
             </Text>
           </View>

@@ -102,7 +102,7 @@ export const de: typeof en = {
     safety: 'Unterwegs',
     attention: 'Diese App ersetzt weder Verkehrszeichen noch deine Aufmerksamkeit im Verkehr.',
     mapData:
-      'Kartendaten können unvollständig sein. Die Routenberechnung hängt von einem öffentlichen Dienst und deiner Verbindung ab.',
+      'Kartendaten können unvollständig sein. Das Berechnen von Routen hängt von einem öffentlichen Dienst und deiner Verbindung ab.',
     offline:
       'Downloads umfassen die Grundkarte. Hinweise und Ansagen gehen offline; Planung, Alternativen, Neuberechnung und neue Orte brauchen Internet.',
     privacy: 'Datenschutz',
