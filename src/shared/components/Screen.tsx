@@ -41,7 +41,6 @@ export function Screen({
   const isRidden = useContext(IsRiding) || isRiding;
   return (
     <IsRiding value={isRidden}>
-      {' '}
       <View style={styles.screen}>
         <View style={[styles.header, isRidden && styles.ridingHeader, { paddingTop: top }]}>
           {onBack ? (
