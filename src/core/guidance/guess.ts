@@ -37,7 +37,9 @@ export const isSettled = ({ doubt }: Guess): boolean => doubt[1] < DOUBT.newSpee
 export function carryOn(guess: Guess, seconds: number, measuredMps?: number): Guess {
   const [place, speed, both] = guess.doubt;
   const speedMps = measuredMps ?? guess.speedMps;
-  const stepM = speedMps * seconds;
+  const stepM = ((guess.speedMps + speedMps) / 2) * seconds;
+  // The speed changed at some time between the fixes.
+  const unsureM = ((speedMps - guess.speedMps) / 2) * seconds;
   const change = DOUBT.speedPerS * seconds;
   const doubt: Guess['doubt'] =
     measuredMps === undefined
@@ -46,7 +48,7 @@ export function carryOn(guess: Guess, seconds: number, measuredMps?: number): Gu
           speed + change,
           both + seconds * (speed + change / 2),
         ]
-      : [place + DOUBT.measuredPerS * seconds + (DOUBT.measuredShare * stepM) ** 2, change, 0];
+      : [place + DOUBT.measuredPerS * seconds + (DOUBT.measuredShare * stepM) ** 2 + unsureM ** 2, change, 0];
   return {
     alongM: guess.alongM + stepM,
     speedMps,

@@ -5,7 +5,7 @@ import type { Guess } from './guess';
 import { gapNear, type Guide } from './guide';
 import { firstPass, isLeavingOutStop, leadsNear, oppositePass, regainedPass } from './joining';
 import { followGuesses, likeliest, type Sighting } from './matcher';
-import { accuracyOf, isWeak, type Motion } from './motion';
+import { accuracyOf, carriedSpeedOf, isWeak, type Motion } from './motion';
 import { hasJoined, type Place, placeAt } from './place';
 
 /** Wider than the off-route limit, so that one stray fix does not end the right guess. */
@@ -27,8 +27,9 @@ export type Located = [place: Place, hasLeapt: boolean];
 function sightingOf(
   guide: Guide,
   { seen, progressM, noise }: Place,
-  { fix, speedMps, measuredSpeedMps, measuredCourseDeg }: Motion,
+  motion: Motion,
 ): Sighting {
+  const { fix, measuredSpeedMps, measuredCourseDeg } = motion;
   const directM = distanceBetween(seen ?? fix, fix);
   // The way across a gap is no part of the line.
   const gap = directM > LEAP_M ? gapNear(guide, progressM) : undefined;
@@ -37,7 +38,7 @@ function sightingOf(
     : Infinity;
   const movedM = Math.min(directM, overGapM);
   const seconds = Math.max(0, fix.t - (seen ?? fix).t);
-  const rolledM = Math.min(speedMps * seconds, WINDING_M + 2 * movedM);
+  const rolledM = Math.min(carriedSpeedOf(motion) * seconds, WINDING_M + 2 * movedM);
   return {
     position: fix,
     seconds,

@@ -132,7 +132,7 @@ function moveTo(guess: Guess, { alongM, offM, agreement }: Foot, sighting: Sight
     const expected = carryOn(guess, seconds, measuredAt(sighting, agreement));
     const surprise = surpriseAt(expected, alongM, noise);
     // A guess that has begun to run backwards has most likely missed a hairpin, and holds on to nothing.
-    const hasMissedBend = guess.speedMps < -STILL_MPS && stepM > SAME_PLACE_M;
+    const hasMissedBend = guess.speedMps < -STILL_MPS && stepM > SAME_PLACE_M / 2;
     if (!hasMissedBend) cost += COST.freshStart + COST.perMetreMissed * Math.abs(alongM - expected.alongM);
     if (surprise < cost) [moved, cost] = [correctTo(expected, alongM, noise), surprise];
     riddenM = Math.max(-rolledM, Math.min(rolledM, moved.speedMps * seconds));

@@ -163,3 +163,11 @@ export function move(before: Motion, fix: Fix): Motion {
     doubt: null,
   };
 }
+
+/** The speed from positions alone dips in a hairpin, so there the speed of the way into it counts. */
+export function carriedSpeedOf({ fix, trail, speedMps, measuredSpeedMps }: Motion): number {
+  if (measuredSpeedMps !== undefined) return speedMps;
+  const [from, to] = [3, 1].map((spans) => latest(trail, ({ t }) => fix.t - t >= spans * SPEED_BASE_S));
+  const isRecent = from && to && from !== to && fix.t - to.t <= 2 * SPEED_BASE_S;
+  return isRecent ? Math.max(speedMps, distanceBetween(from, to) / (to.t - from.t)) : speedMps;
+}
