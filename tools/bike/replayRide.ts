@@ -22,24 +22,21 @@ export interface ReplayLine {
 
 const NO_ROUTER: Router = { route: () => Promise.reject(new Problem('guidance.needsConnection')) };
 
-/** The app's runner with default settings and no voice. Without a router it is offline. */
+/** Default settings and no voice. Without a router the ride is offline. */
+export const silentDeps = (router: Router | null): Omit<RideRunnerDeps, 'onChange'> => ({
+  router: router ?? NO_ROUTER,
+  voice: { say: () => undefined, silence: () => undefined },
+  haptics: { buzz: () => undefined },
+  settings: () => DEFAULT_SETTINGS,
+  isOnline: () => router !== null,
+  stamp: newStamp,
+});
+
 export const silentRunner = (
   route: Route,
   router: Router | null,
   onChange: RideRunnerDeps['onChange'],
-): RideRunner =>
-  createRideRunner(
-    {
-      router: router ?? NO_ROUTER,
-      voice: { say: () => undefined, silence: () => undefined },
-      haptics: { buzz: () => undefined },
-      settings: () => DEFAULT_SETTINGS,
-      isOnline: () => router !== null,
-      stamp: newStamp,
-      onChange,
-    },
-    { route },
-  );
+): RideRunner => createRideRunner({ ...silentDeps(router), onChange }, { route });
 
 const toTenth = (value: number): number => Math.round(value * 10) / 10;
 

@@ -24,11 +24,7 @@ const COARSE_PROOF_M = 500;
 /** A place, and whether the rider got there other than by riding the line in between. */
 export type Located = [place: Place, hasLeapt: boolean];
 
-function sightingOf(
-  guide: Guide,
-  { seen, progressM, noise }: Place,
-  motion: Motion,
-): Sighting {
+function sightingOf(guide: Guide, { seen, progressM, noise }: Place, motion: Motion): Sighting {
   const { fix, measuredSpeedMps, measuredCourseDeg } = motion;
   const directM = distanceBetween(seen ?? fix, fix);
   // The way across a gap is no part of the line.

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { guideOf } from '@core/guidance';
 import type { Route } from '@core/model';
 import { savedRides } from '@shared/storage';
@@ -8,6 +6,7 @@ import { runRideJob } from './appState.utils';
 import { rideOf } from './endedRide.utils';
 import { eraseJournal, type FoundRide, readJournals } from './journalReader.repository';
 import { createJournalWriter, type JournalWriter } from './journalWriter.repository';
+import { newNotes, nowS } from './reportedRide.service';
 import { openSession, type Session } from './session.service';
 import { summonRide, useRide } from '../store/rideStore';
 import type { RideNotes, RideRecord } from '../types';
@@ -24,7 +23,7 @@ const closedIds = new Set<string>();
 
 export const currentSession = (): Session | null => session;
 
-export const silentForS = ({ notedAtS }: RideNotes): number => Date.now() / 1000 - notedAtS;
+export const silentForS = ({ notedAtS }: RideNotes): number => nowS() - notedAtS;
 
 async function showSummary(record: RideRecord, writeJournal: JournalWriter): Promise<void> {
   session = null;
@@ -43,20 +42,7 @@ function run(start: Omit<Parameters<typeof openSession>[0], 'onEnd'>): Session {
 
 /** Only while idle. */
 export function beginRide(route: Route, isSimulated: boolean): Session {
-  const startedAtS = Date.now() / 1000;
-  const notes: RideNotes = {
-    id: randomUUID(),
-    name: route.name,
-    routeId: route.id,
-    isSimulated,
-    isFinished: false,
-    startedAtS,
-    notedAtS: startedAtS,
-    distanceM: 0,
-    movingTimeS: 0,
-    medalPlaces: [],
-  };
-  return run({ route, notes, writeJournal: createJournalWriter() });
+  return run({ route, notes: newNotes(route, isSimulated), writeJournal: createJournalWriter() });
 }
 
 /** Null if there is nothing to go on with, and then the offer says so. */

@@ -17,8 +17,6 @@ export type RideEvent =
 
 export interface RideChange {
   events: RideEvent[];
-  /** `view.route` is another object than before, so the journal has to store it again. */
-  isRouteNew: boolean;
   /** The fixes that were taken in, also while paused, in the ride's time. */
   fixes: Fix[];
 }

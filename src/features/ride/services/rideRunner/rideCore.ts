@@ -42,7 +42,6 @@ export class RideCore {
 
   private announcements: Announcement[] = [];
   private fixes: Fix[] = [];
-  private publishedRoute: RideView['route'];
 
   constructor(
     readonly deps: RideRunnerDeps,
@@ -54,7 +53,6 @@ export class RideCore {
     this.clock = new RideClock(this.state.odometer.fix ?? this.track.points.at(-1), saved?.clockShiftS);
     this.targetKind = saved?.targetKind ?? (isClosed(route) && keepsItsLine(route) ? 'loop' : 'destination');
     this.joint = saved?.joint ?? NO_JOINT;
-    this.publishedRoute = route;
   }
 
   get isCalm(): boolean {
@@ -100,15 +98,13 @@ export class RideCore {
   }
 
   async publish(): Promise<void> {
-    const { announcements, fixes, publishedRoute, deps } = this;
+    const { announcements, fixes, deps } = this;
     const view = this.view();
     this.announcements = [];
     this.fixes = [];
-    this.publishedRoute = view.route;
     if (announcements.length > 0) announce(announcements, view.progressM, deps.settings(), deps);
     await deps.onChange(view, {
       events: announcements.flatMap(({ event }) => (event ? [event] : [])),
-      isRouteNew: view.route !== publishedRoute,
       fixes,
     });
   }
