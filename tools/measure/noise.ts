@@ -20,3 +20,14 @@ export const withNoise = (fix: Fix, sigmaM: number, random: () => number): Fix =
   ...fix,
   ...moveBy(fix, sigmaM * Math.sqrt(-2 * Math.log(1 - random())), 360 * random()),
 });
+
+/** A receiver whose error on each axis wanders, and forgets itself over `memoryS`. With 0 it is plain noise. */
+export function driftingReceiver(sigmaM: number, memoryS: number, random: () => number): (fix: Fix) => Fix {
+  let [eastM, northM, lastT] = [0, 0, -Infinity];
+  return (fix) => {
+    const kept = Math.exp((lastT - fix.t) / memoryS);
+    const next = (offM: number): number => kept * offM + Math.sqrt(1 - kept ** 2) * sigmaM * gaussian(random);
+    [eastM, northM, lastT] = [next(eastM), next(northM), fix.t];
+    return { ...fix, ...moveBy(moveBy(fix, eastM, 90), northM, 0) };
+  };
+}

@@ -48,15 +48,15 @@ test.each(['android', 'ios'])(
         for (const { atWrite, share } of kills) {
           let writesLeft = atWrite;
           // The last write gets this share of its text to the disk, and nothing follows it.
-        const writes = jest.spyOn(keyValue, 'set').mockImplementation(async (key, text) => {
-          if (writesLeft-- > 0) return set(key, text);
-          if (share > 0) await set(key, text.slice(0, share * text.length));
-          disk.failsWrite = () => true;
-          throw new Error('Killed');
-        });
-        while (writesLeft >= 0) await runner.feed([fixAt(t++)]);
-        await settle();
-        const ridden = runner.track().points;
+          const writes = jest.spyOn(keyValue, 'set').mockImplementation(async (key, text) => {
+            if (writesLeft-- > 0) return set(key, text);
+            if (share > 0) await set(key, text.slice(0, share * text.length));
+            disk.failsWrite = () => true;
+            throw new Error('Killed');
+          });
+          while (writesLeft >= 0) await runner.feed([fixAt(t++)]);
+          await settle();
+          const ridden = runner.track().points;
           writes.mockRestore();
           disk.restart();
 
