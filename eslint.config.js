@@ -11,6 +11,13 @@ const FEATURE_LEVELS = [
 ];
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
 
+const MISSING_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted)$/]',
+  // Iterator helpers, as in `map.values().filter(…)`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]' +
+    '[property.name=/^(map|filter|flatMap|some|every|find|forEach|reduce|take|drop|toArray)$/]',
+].map((selector) => ({ selector, message: 'The types allow this, but the phones’ engine lacks it.' }));
+
 const ban = (regex, message) => ({ regex, message });
 const aboveFeatures = ban('^@(navigation|bootstrap|tools|test)/', 'Imports run one way.');
 const intoFeature = ban('^@features/[^/]+/', 'Reach a feature through its index.');
@@ -72,6 +79,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     },
   },
+  { files: ['src/**'], ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...MISSING_IN_HERMES] } },
   { files: ['*.js', '**/*.mjs', 'plugins/**'], languageOptions: { globals: globals.node } },
   {
     files: TESTS,
