@@ -63,6 +63,49 @@ describe('gain', () => {
     expect(gain(road([FLAT], 5).map((point, index) => (index < 30 ? { ...point, ele: 0 } : point)))).toBe(0);
   });
 
+  test.each([10, 100, 300])('a kilometre of zeros at 180 m is no valley, with points every %i m', (stepM) => {
+    const points = through(
+      [
+        [0, 0, 180],
+        [6000, 0, 180],
+      ],
+      stepM,
+    );
+    const holed = points.map((point, index) =>
+      Math.abs(index * stepM - 3000) <= 500 ? { ...point, ele: 0 } : point,
+    );
+    const { runs, gainM } = finish(heightsOf({ points: holed, gaps: [] }));
+    expect([gainM, climbs(holed), runs.length]).toEqual([0, [], 1]);
+    expect(Math.min(...runs[0].eleM)).toBeCloseTo(180);
+  });
+
+  test('a road that really leads down to the sea and up again keeps its zeros', () => {
+    expectNear(
+      gain(
+        through(
+          [
+            [0, 0, 80],
+            [1000, 0, 0],
+            [3000, 0, 0],
+            [4000, 0, 80],
+          ],
+          250,
+        ),
+      ),
+      80,
+      2,
+    );
+  });
+
+  test.each([1, 10, 25])('heights in steps of %i m give the same hill', (stepM) => {
+    const points = road([FLAT, [3000, 10], FLAT], 10).map((point) => ({
+      ...point,
+      ele: stepM * Math.round(point.ele / stepM),
+    }));
+    expectNear(gain(points), 300, 1);
+    expect(climbs(points)).toMatchObject([{ ascentM: expect.closeTo(300, -1) }]);
+  });
+
   test('a gap adds no gain', () => {
     expect(gain([at(0, 0, 100), at(1000, 0, 100), at(9000, 0, 130), at(10_000, 0, 130)], [2])).toBe(0);
   });

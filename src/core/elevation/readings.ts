@@ -29,7 +29,25 @@ function spikeEnd(
   return -1;
 }
 
-/** Missing heights and spikes are left out. A gap or a cliff begins a new stretch. */
+/**
+ * Many programs write 0 where they have no height. Gives the last point of the zeros that begin at `index` if
+ * the line drops into them or leaps out of them as no road does, else -1.
+ */
+function falseZerosEnd({ points, alongM, gaps }: Line, index: number, last: number): number {
+  const leaps = (zero: number, other: number): boolean => {
+    const jumpM = Math.abs(points[other]?.ele ?? 0);
+    return (
+      jumpM >= SPIKE.minM &&
+      jumpM > SPIKE.minSlope * Math.abs(alongM[other] - alongM[zero]) &&
+      !gaps.includes(Math.max(zero, other))
+    );
+  };
+  let end = index;
+  while (end < last && points[end + 1].ele === 0) end++;
+  return leaps(index, index - 1) || leaps(end, end + 1) ? end : -1;
+}
+
+/** Missing heights, false zeros and spikes are left out. A gap or a cliff begins a new stretch. */
 export function* readHeights(line: Line, first: number, last: number): Job<Readings[]> {
   const { points, alongM } = line;
   const gaps = line.gaps.filter((gap) => gap > first && gap <= last);
@@ -45,6 +63,9 @@ export function* readHeights(line: Line, first: number, last: number): Job<Readi
       previousEleM = NaN;
     }
     const ele = points[index].ele;
+    if (ele === 0 && index > skipUpTo && (index === first || points[index - 1].ele !== 0)) {
+      skipUpTo = falseZerosEnd(line, index, last);
+    }
     if (ele === undefined || index <= skipUpTo) continue;
     const jumpM = ele > previousEleM ? ele - previousEleM : previousEleM - ele;
     if (!(jumpM < SPIKE.minM)) {
