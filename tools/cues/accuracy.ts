@@ -72,6 +72,8 @@ export interface CueScore {
   misnamed: number;
   /** Of the right cues at which every hint leads onto a named way. */
   named: number;
+  /** Of the router's roundabouts: cued as one, with the same exit. */
+  sameExit: number;
 }
 
 /** A roundabout or a U-turn goes both ways, and "straight on" may bend to either. */
@@ -97,6 +99,7 @@ async function bareCues(
 export async function scoreCues(recordings: Recording[], trial: CueTrial): Promise<CueScore> {
   const judged: { street: string; streets: string[] }[] = [];
   const fullTurns: boolean[] = [];
+  const roundabouts: boolean[] = [];
   for (const [order, recording] of recordings.entries()) {
     const truth = trueTurnsOf(recording);
     const cues = await bareCues(recording, order + 1, trial);
@@ -107,12 +110,16 @@ export async function scoreCues(recordings: Recording[], trial: CueTrial): Promi
     for (const hint of truth.filter(({ type }) => FULL_TURNS.includes(type))) {
       fullTurns.push(cues.some((cue) => matches(cue, hint)));
     }
+    for (const hint of truth.filter(({ type }) => type === 'roundabout')) {
+      roundabouts.push(cues.some((cue) => matches(cue, hint) && cue.exit === hint.exit));
+    }
   }
   const right = judged.filter(({ streets }) => streets.length > 0);
   return {
     cues: judged.length,
     right: right.length / judged.length,
     cued: shareOf(fullTurns, Boolean),
+    sameExit: shareOf(roundabouts, Boolean),
     misnamed: shareOf(right, ({ street, streets }) => street !== '' && !streets.includes(street)),
     named: shareOf(
       right.filter(({ streets }) => streets.every(Boolean)),

@@ -20,7 +20,9 @@ async function main(): Promise<void> {
     console.log(`Their bare lines, ${hasTiles ? 'with' : 'without'} tiles`);
     for (const [name, drift] of TRIALS) {
       const score = await scoreCues(recordings, { hasTiles, drift });
-      const names = hasTiles ? `, named ${percent(score.named)}, misnamed ${percent(score.misnamed)}` : '';
+      const names = hasTiles
+        ? `, named ${percent(score.named)}, misnamed ${percent(score.misnamed)}, roundabout exits ${percent(score.sameExit)}`
+        : '';
       console.log(
         `  ${name.padEnd(24)} ${score.cues} cues, at a hint ${percent(score.right)}, full turns cued ${percent(score.cued)}${names}`,
       );

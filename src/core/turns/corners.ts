@@ -17,10 +17,12 @@ export interface Corner {
 }
 
 /** Directions are taken over this much line before and after a corner. */
-const REACH_M = 13;
+const REACH_M = { calm: 11, jittery: 13 };
+
+const reachOf = ({ isJittery }: Trace): number => (isJittery ? REACH_M.jittery : REACH_M.calm);
 
 /** Crossing a road to an offset side street is two corners so close that, from further off, they cancel. */
-const JOG = { reachM: 4, minDeg: 65 };
+const JOG = { reachM: 4, minDeg: 50 };
 
 const cosineOf = (deg: number): number => Math.cos(deg * RADIANS_PER_DEG);
 
@@ -57,7 +59,7 @@ export const isSameWay = (firstDeg: number, secondDeg: number): boolean =>
 /** Every vertex near a U-turn has the same angle. At its tip, both legs lead furthest away. */
 function sharpnessOf(trace: Trace, vertex: number, turnDeg: number): number {
   if (Math.abs(turnDeg) <= TURN_ROUND_DEG) return Math.abs(turnDeg);
-  const legsM = [-REACH_M, REACH_M].map((reachM) => Math.hypot(...offsetFrom(trace, vertex, reachM)));
+  const legsM = [-1, 1].map((way) => Math.hypot(...offsetFrom(trace, vertex, way * reachOf(trace))));
   return 180 + Math.min(...legsM);
 }
 
@@ -68,21 +70,22 @@ function* addCorners(
   { minDeg, countsJogs }: CornerRule,
 ): Job<void> {
   const { atM } = trace;
+  const reachM = reachOf(trace);
   const [maxCosine, maxJogCosine] = [cosineOf(minDeg * QUICK_TEST_SHARE), cosineOf(JOG.minDeg)];
   const endM = atM[atM.length - 1];
   let latest: Corner | undefined;
   let behind = 0;
   let ahead = 1;
-  for (let vertex = 1; atM[vertex] < endM - REACH_M; vertex++) {
+  for (let vertex = 1; atM[vertex] < endM - reachM; vertex++) {
     if (vertex % STEPS_PER_YIELD === 0) yield;
     const hereM = atM[vertex];
-    if (hereM < REACH_M) continue;
-    while (atM[behind + 1] <= hereM - REACH_M) behind++;
-    while (atM[ahead] < hereM + REACH_M) ahead++;
+    if (hereM < reachM) continue;
+    while (atM[behind + 1] <= hereM - reachM) behind++;
+    while (atM[ahead] < hereM + reachM) ahead++;
     const mayJog = countsJogs && bendsAt(trace, vertex - 1, vertex, vertex + 1, maxJogCosine);
     if (!mayJog && !bendsAt(trace, behind, vertex, ahead, maxCosine)) continue;
 
-    const wideDeg = turnOver(trace, vertex, vertex, REACH_M);
+    const wideDeg = turnOver(trace, vertex, vertex, reachM);
     const jogDeg = mayJog ? turnOver(trace, vertex, vertex, JOG.reachM) : 0;
     const isJog = Math.abs(jogDeg) > JOG.minDeg && Math.abs(wideDeg) < SHAPE_TURN_DEG;
     const turnDeg = Math.abs(jogDeg) > Math.max(JOG.minDeg, Math.abs(wideDeg)) ? jogDeg : wideDeg;

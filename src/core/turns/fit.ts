@@ -25,7 +25,7 @@ const LOST_M = 5;
 const EXACT_M = 0.7;
 const MAX_SHIFT_M = 12;
 const SEARCH_M = [MAX_SHIFT_M, 9, 7, 6, 5];
-const MAX_STRAY_M = 2.6;
+const MAX_STRAY_M = 3;
 
 export function headingAt(spotAt: Fit['spotAt'], atM: number, overM: number): Heading {
   return headingOf(spotAt(atM), spotAt(atM - overM / 2), spotAt(atM + overM / 2));

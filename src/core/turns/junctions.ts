@@ -13,7 +13,7 @@ interface Branch {
 }
 
 /** A corner's peak can lie some metres from the junction that causes it. */
-const NEAR_M = 9;
+const NEAR_M = { exact: 7, drifting: 11 };
 
 /** A way is a branch if, this far on, it is clear of the line. */
 const BRANCH = { lengthM: 14, clearM: 2.5 };
@@ -42,10 +42,11 @@ function walk({ edge, x, y }: Foot, direction: number, distanceM: number): Spot 
 
 function branchesAt({ atM }: Corner, { edges, spotAt, strayM }: Fit): Branch[] {
   const centre = spotAt(atM);
+  const nearM = strayM === 0 ? NEAR_M.exact : NEAR_M.drifting;
   const nearest = new Map<Way, Foot>();
   for (const edge of edges) {
     const foot = footOn(edge, centre);
-    if (foot.offM < (nearest.get(edge.way)?.offM ?? NEAR_M)) nearest.set(edge.way, foot);
+    if (foot.offM < (nearest.get(edge.way)?.offM ?? nearM)) nearest.set(edge.way, foot);
   }
   const ridden = RIDDEN_OFFSETS_M.map((offsetM) => spotAt(atM + offsetM));
   const isNearLine = (spot: Spot): boolean =>

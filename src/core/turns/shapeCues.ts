@@ -1,14 +1,23 @@
 import type { Line } from '@core/geometry';
 import type { Job } from '@core/job';
-import type { Instruction } from '@core/model';
+import type { Instruction, Side } from '@core/model';
 
 import { type Corner, cornersOf, isSameWay, SHAPE_TURN_DEG } from './corners';
-import { offsetFrom, turnOver } from './trace';
+import { legsApartM, turnOver } from './trace';
+
+/** A line's way round a roundabout. */
+export interface Passage {
+  entryM: number;
+  exitM: number;
+  side: Side;
+  exit: number;
+}
 
 /** A corner worth a cue. Only tiles can tell that it is a junction, and name it. */
 export interface CuedCorner extends Corner {
   isJunction?: boolean;
   street?: string;
+  passage?: Passage;
 }
 
 const ANGLES = { slightUnderDeg: 45, sharpOverDeg: 120, hairpinOverDeg: 145 };
@@ -19,22 +28,13 @@ const CURVE_M = { onBend: 35, betweenJunctions: 18 };
 /** A curve's whole angle is taken from this far outside it. */
 const CURVE_REACH_M = 18;
 
-/** The line has turned round where it is back within `withinM` of itself after `afterM`. */
-const RETURN = { afterM: 30, withinM: 9 };
+/** The line has turned round where it is back within `withinM` of itself after `afterM`. A switchback keeps its side. */
+const RETURN = { afterM: 30, withinM: 9, sidedOverM: 4 };
 
 function continuesCurve(before: CuedCorner, corner: CuedCorner): boolean {
   const apartM = corner.trace.atM[corner.vertex] - corner.trace.atM[before.vertex];
   const limitM = before.isJunction || corner.isJunction ? CURVE_M.betweenJunctions : CURVE_M.onBend;
   return before.trace === corner.trace && apartM <= limitM && isSameWay(before.turnDeg, corner.turnDeg);
-}
-
-function turnsRound(first: Corner, last: Corner): boolean {
-  const { x, y } = first.trace;
-  const [backX, backY] = offsetFrom(first.trace, first.vertex, -RETURN.afterM);
-  const [onX, onY] = offsetFrom(last.trace, last.vertex, RETURN.afterM);
-  const apartX = x[first.vertex] + backX - x[last.vertex] - onX;
-  const apartY = y[first.vertex] + backY - y[last.vertex] - onY;
-  return Math.hypot(apartX, apartY) < RETURN.withinM;
 }
 
 function cueFor(curve: CuedCorner[]): Instruction {
@@ -52,7 +52,9 @@ function cueFor(curve: CuedCorner[]): Instruction {
   );
   if (wholeDeg < ANGLES.slightUnderDeg) return { ...cue, type: 'slight' };
   if (wholeDeg <= ANGLES.sharpOverDeg) return cue;
-  if (turnsRound(first, last)) return { ...cue, type: 'uturn', side: null };
+  const apartM = legsApartM(first.trace, first.vertex, last.vertex, RETURN.afterM);
+  if (apartM < RETURN.withinM)
+    return { ...cue, type: 'uturn', side: apartM > RETURN.sidedOverM ? side : null };
   const isBend = wholeDeg > ANGLES.hairpinOverDeg && !curve.some(({ isJunction }) => isJunction);
   return isBend ? { ...cue, type: 'sharp', isBend } : { ...cue, type: 'sharp' };
 }

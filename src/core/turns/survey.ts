@@ -7,6 +7,7 @@ import { fitAround } from './fit';
 import { isChoice } from './junctions';
 import { inRidingOrder, isTurn } from './landmarks';
 import { readRoadTile, ROAD_ZOOM, type RoadTile } from './roadTile';
+import { RING_BEND_M, passageAt, roundaboutsAmong } from './roundabouts';
 import { type CuedCorner, cuesFor } from './shapeCues';
 import { leavesAtM, streetAlong } from './streetNames';
 
@@ -31,7 +32,7 @@ interface Inquiry<Answer> {
 const JUNCTION_TURN_DEG = 26;
 
 /** A gentle corner where the mapped ways run on straight is the receiver's doing. */
-const DRIFT = { underDeg: 60, mappedUnderDeg: 30 };
+const DRIFT = { underDeg: 60, mappedUnderDeg: 35 };
 
 /** The next turn ends a street, unless it is a twin of this one. */
 const MIN_STREET_M = 1;
@@ -61,6 +62,12 @@ function junctionInquiry(line: Line, turns: Instruction[], corners: Corner[]): I
       const corner = corners[place];
       const turnDeg = Math.abs(corner.turnDeg);
       const fit = fitAround(line, corner.atM, roads);
+      const passage = passageAt(roads, fit, corner.atM, line.points[corner.index]);
+      if (passage) {
+        const nextM =
+          corners.slice(place).find(({ atM }) => atM > passage.exitM + RING_BEND_M)?.atM ?? line.lengthM;
+        return { ...corner, passage, street: streetAlong(roads, fit, passage.exitM, nextM) };
+      }
       if (!fit.isOnWays) return turnDeg >= SHAPE_TURN_DEG && !corner.isJog ? corner : null;
       const isDrift = turnDeg < DRIFT.underDeg && Math.abs(fit.mappedTurnDeg ?? 90) < DRIFT.mappedUnderDeg;
       if (isDrift) return null;
@@ -70,8 +77,14 @@ function junctionInquiry(line: Line, turns: Instruction[], corners: Corner[]): I
       return { ...corner, isJunction, street: streetAlong(roads, fit, corner.atM, nextM) };
     },
     *turnsFrom(answers, isSurveyed) {
-      const cues = yield* cuesFor(answers.flatMap((answer) => answer ?? []));
-      return cues.concat(turns.filter((turn) => !isSurveyed(turn.distanceFromStartM)));
+      const { roundabouts, others } = roundaboutsAmong(
+        line,
+        answers.flatMap((answer) => answer ?? []),
+      );
+      return (yield* cuesFor(others)).concat(
+        roundabouts,
+        turns.filter((turn) => !isSurveyed(turn.distanceFromStartM)),
+      );
     },
   };
 }

@@ -52,6 +52,16 @@ describe('cues from a shape', () => {
     },
   );
 
+  test.each([3, Infinity])('overshooting a corner is one plain turn, with points every %d m', (stepM) => {
+    const turns = turnsOf(through(corners('0,0 515,0 500,0 500,-500'), stepM));
+    expect(turns).toMatchObject([{ type: 'right' }]);
+    expect(turnsOf(through(corners('0,0 500,0 500,15 500,0 1000,0'), stepM))).toEqual([]);
+  });
+
+  test('a switchback is a U-turn to its side', () => {
+    expect(turnsOf(through(corners('0,0 500,0 0,110')))).toMatchObject([{ type: 'uturn', side: 'left' }]);
+  });
+
   test('close turns to different sides stay separate', () => {
     const turns = turnsOf(through(corners('0,0 1000,0 1000,25 2000,25'), 5));
     expect(turns.map(brief)).toEqual([

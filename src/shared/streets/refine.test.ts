@@ -39,9 +39,19 @@ describeWithShared('cues refined from tiles', () => {
     ['exact', undefined, 0.85, 0.9],
     ['drifting', { errorM: 3, memoryM: 50 }, 0.8, 0.85],
   ])('cues on %s bare lines agree with the router', async (_, drift, minRight, minCued) => {
-    const { right, cued } = await scoreCues(recordings, { hasTiles: true, drift });
+    const { right, cued, misnamed, sameExit } = await scoreCues(recordings, { hasTiles: true, drift });
     expect(right).toBeGreaterThanOrEqual(minRight);
     expect(cued).toBeGreaterThanOrEqual(minCued);
+    expect(misnamed).toBeLessThanOrEqual(0.03);
+    expect(sameExit).toBeGreaterThanOrEqual(0.6);
+  });
+
+  test('a reversed line, which goes round the wrong way, is given no exit numbers', async () => {
+    const { points } = recorded('long-fastbike-alt0');
+    const exitsOf = async (line) =>
+      (await refineRoute(routeOf(line), tiles)).instructions.filter(({ exit }) => exit);
+    expect(await exitsOf(points)).not.toEqual([]);
+    expect(await exitsOf([...points].reverse())).toEqual([]);
   });
 
   test('only tiles that hold a turn are fetched, each once', async () => {
