@@ -1,3 +1,4 @@
 export * from './assemble';
+export * from './bounds';
 export * from './reverse';
 export * from './slice';

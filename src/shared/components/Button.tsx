@@ -1,6 +1,5 @@
 import { type ReactElement, useContext } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type PaletteColor, radius, space, target, usePalette } from '@shared/design';
 
@@ -61,7 +60,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy ? <ActivityIndicator size={20} color={palette[ink]} aria-hidden /> : null}
+      {isBusy ? <ActivityIndicator color={palette[ink]} aria-hidden /> : null}
       {icon && !isBusy ? <Icon name={icon} size={isLarge ? 24 : 20} color={ink} /> : null}
       <Text variant={isLarge ? 'heading' : 'strong'} color={ink} maxScale={1.6} style={styles.label}>
         {label}

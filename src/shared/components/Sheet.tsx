@@ -7,6 +7,7 @@ import { radius, shadow, space, themedStyles } from '@shared/design';
 import { useAndroidBack } from '@shared/hooks';
 import { t } from '@shared/i18n';
 
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -52,7 +53,7 @@ export function Sheet({
   const [layerHeight, setLayerHeight] = useState<number | null>(null);
   const fullHeight = (layerHeight || windowHeight) - topInset;
   const height = Math.round((fullHeight * heightPct) / 100);
-  const [isRaised, setRaised] = useState(false);
+  const [restingIndex, setRestingIndex] = useState<number | null>(null);
   useAndroidBack(onClose);
 
   return (
@@ -61,34 +62,47 @@ export function Sheet({
       testID="sheet"
       onLayout={({ nativeEvent }) => setLayerHeight(nativeEvent.layout.height)}
     >
+      {/* Its edge answers the tap while the sheet is built and measured. */}
+      {restingIndex === null ? (
+        <View style={[styles.sheet, styles.header, styles.edge, { height: bottom + space.xl }]}>
+          <View style={styles.handle} />
+        </View>
+      ) : null}
       <Heading value={{ title, onClose }}>
-        <BottomSheet
-          snapPoints={holdsList ? [height, '100%'] : undefined}
-          enableDynamicSizing={!holdsList}
-          maxDynamicContentSize={height}
-          // Otherwise a list could not scroll until it had risen over the map that its rows point at.
-          enableContentPanningGesture={!holdsList}
-          enablePanDownToClose
-          topInset={topInset}
-          onChange={(index) => setRaised(index > 0)}
-          onClose={onClose}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={SheetHeader}
-          style={styles.sheet}
-        >
-          {holdsList ? (
-            <View style={[styles.list, !isRaised && { paddingBottom: Math.max(0, fullHeight - height) }]}>
-              {children}
-            </View>
-          ) : (
-            <BottomSheetScrollView focusable>
-              <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
+        <Deferred>
+          <BottomSheet
+            snapPoints={holdsList ? [height, '100%'] : undefined}
+            enableDynamicSizing={!holdsList}
+            maxDynamicContentSize={height}
+            // Otherwise a list could not scroll until it had risen over the map that its rows point at.
+            enableContentPanningGesture={!holdsList}
+            enablePanDownToClose
+            topInset={topInset}
+            onChange={setRestingIndex}
+            onClose={onClose}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={SheetHeader}
+            style={styles.sheet}
+          >
+            {holdsList ? (
+              <View
+                style={[
+                  styles.list,
+                  restingIndex !== 1 && { paddingBottom: Math.max(0, fullHeight - height) },
+                ]}
+              >
+                <Deferred>{children}</Deferred>
+              </View>
+            ) : (
+              <BottomSheetScrollView focusable>
+                <View style={[styles.body, { paddingBottom: bottom + space.lg }]}>{children}</View>
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </Deferred>
       </Heading>
     </View>
   );
@@ -123,6 +137,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.pill,
     backgroundColor: palette.outline,
   },
+  edge: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   title: { flex: 1 },
   list: { flex: 1 },
   body: { gap: space.sm, paddingHorizontal: space.lg },

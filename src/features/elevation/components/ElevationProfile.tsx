@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lineOf, pointAt } from '@core/geometry';
@@ -54,14 +54,17 @@ function MarkableProfile({ route, onScrub }: ElevationProfileProps): ReactElemen
   );
 }
 
-export function ElevationProfile({ route, onScrub }: ElevationProfileProps): ReactElement {
+export const ElevationProfile = memo(function ElevationProfile({
+  route,
+  onScrub,
+}: ElevationProfileProps): ReactElement {
   if (!route.hasElevation) return <Notice text={t('elevation.none')} />;
   return (
     <Card title={t('elevation.profile')} style={styles.card}>
       <MarkableProfile key={`${route.id} ${route.distanceM}`} route={route} onScrub={onScrub} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0 },

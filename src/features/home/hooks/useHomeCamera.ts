@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { boundsOf } from '@core/geometry';
 import type { LatLon, Route } from '@core/model';
+import { boundsOfRoute } from '@core/route';
 import type { MapCamera } from '@features/map';
 
 const STREET_ZOOM = 14;
@@ -27,7 +27,7 @@ export function useHomeCamera(route: Route | undefined, fix: LatLon | null): Hom
   const aimAt = (camera: MapCamera | null): void => setAim({ camera, points, awaitsFix: false });
 
   if (points !== aim.points)
-    aimAt(points ? { kind: 'fit', bounds: boundsOf(points) } : fix && centredOn(fix));
+    aimAt(points ? { kind: 'fit', bounds: boundsOfRoute({ points }) } : fix && centredOn(fix));
   else if (fix && aim.awaitsFix) aimAt(centredOn(fix));
 
   return { camera: aim.camera, centreOn: (center) => aimAt(centredOn(center)), release: () => aimAt(null) };

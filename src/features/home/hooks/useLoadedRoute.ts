@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import type { Route } from '@core/model';
 import { selectOfferedRoute, useOffer } from '@features/routing';
@@ -9,5 +9,5 @@ export function useLoadedRoute(): Route | undefined {
   const offered = useOffer(selectOfferedRoute);
   const [shown, setShown] = useState(offered);
   if (useIsFocused() && shown !== offered) setShown(offered);
-  return shown;
+  return useDeferredValue(shown);
 }

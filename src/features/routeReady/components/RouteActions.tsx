@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Route } from '@core/model';
 import { shareRoute } from '@features/library';
@@ -14,7 +14,7 @@ interface RouteActionsProps {
   route: Route;
 }
 
-export function RouteActions({ route }: RouteActionsProps): ReactElement {
+export const RouteActions = memo(function RouteActions({ route }: RouteActionsProps): ReactElement {
   const navigation = useNavigation();
   const handleEdit = (): void => {
     editRoute(route);
@@ -42,4 +42,4 @@ export function RouteActions({ route }: RouteActionsProps): ReactElement {
       />
     </RowGroup>
   );
-}
+});

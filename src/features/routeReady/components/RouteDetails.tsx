@@ -1,10 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Route } from '@core/model';
 import { ElevationProfile } from '@features/elevation';
 import { OfflineDownload } from '@features/offline';
-import { PlacesSheet } from '@features/pois';
 import { useRouteWeather, WeatherStrip } from '@features/weather';
 import { Screen, Tile } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
@@ -14,13 +13,13 @@ import { RouteActions } from './RouteActions';
 import { RouteFigures } from './RouteFigures';
 import { RouteMap } from './RouteMap';
 import { RouteNotices } from './RouteNotices';
+import { RouteSheets } from './RouteSheets';
 import { StageChoice } from './StageChoice';
 import { StartBar } from './StartBar';
-import { TurnSheet } from './TurnSheet';
 import { useRefinement } from '../hooks/useRefinement';
 import { prepareForOffline } from '../services/refine.service';
-import { markOnMap, showOnMap } from '../store/mapFocusStore';
-import { addViaToOffered } from '../store/routeEditStore';
+import { markOnMap } from '../store/mapFocusStore';
+import { openSheet } from '../store/routeSheetStore';
 
 interface RouteDetailsProps {
   route: Route;
@@ -29,25 +28,10 @@ interface RouteDetailsProps {
 
 export function RouteDetails({ route, onBack }: RouteDetailsProps): ReactElement {
   const styles = useStyles();
-  const forecast = useRouteWeather(route);
-  const [sheet, setSheet] = useState<'places' | 'turns' | null>(null);
+  // The map, the profile and the weather follow a change of variant after its card has.
+  const drawn = useDeferredValue(route);
+  const forecast = useRouteWeather(drawn);
   useRefinement(route);
-  useEffect(() => () => showOnMap(null), [route.id, sheet]);
-
-  const closeSheet = (): void => setSheet(null);
-  const sheets = {
-    turns: <TurnSheet route={route} onClose={closeSheet} />,
-    places: (
-      <PlacesSheet
-        route={route}
-        onClose={closeSheet}
-        onAddVia={(place, alongM) => {
-          closeSheet();
-          void addViaToOffered(route, place, alongM);
-        }}
-      />
-    ),
-  };
 
   return (
     <Screen
@@ -55,9 +39,9 @@ export function RouteDetails({ route, onBack }: RouteDetailsProps): ReactElement
       onBack={onBack}
       scrolls={false}
       footer={<StartBar route={route} />}
-      overlay={sheet && sheets[sheet]}
+      overlay={<RouteSheets route={route} />}
     >
-      <RouteMap route={route} forecast={forecast} coveredBelow={radius.xl} />
+      <RouteMap route={drawn} forecast={forecast} coveredBelow={radius.xl} />
       <ScrollView style={styles.panel} contentContainerStyle={styles.details}>
         <RouteFigures route={route} />
         <StageChoice route={route} />
@@ -67,11 +51,11 @@ export function RouteDetails({ route, onBack }: RouteDetailsProps): ReactElement
             isRaised
             icon="map-marker-radius-outline"
             label={t('routeReady.places')}
-            onPress={() => setSheet('places')}
+            onPress={() => openSheet('places')}
           />
-          <Tile isRaised icon="directions" label={t('routeReady.turns')} onPress={() => setSheet('turns')} />
+          <Tile isRaised icon="directions" label={t('routeReady.turns')} onPress={() => openSheet('turns')} />
         </OfflineDownload>
-        <ElevationProfile route={route} onScrub={markOnMap} />
+        <ElevationProfile route={drawn} onScrub={markOnMap} />
         <WeatherStrip forecast={forecast} />
         <RouteActions route={route} />
       </ScrollView>

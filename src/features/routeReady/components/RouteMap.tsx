@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { boundsOf } from '@core/geometry';
 import type { LatLon, Route } from '@core/model';
+import { boundsOfRoute } from '@core/route';
 import { type MapCamera, MapCanvas } from '@features/map';
 import { usePlacePins } from '@features/pois';
 import { selectVariant, useOffer } from '@features/routing';
@@ -21,14 +22,18 @@ interface RouteMapProps {
 }
 
 const cornersOf = (route: Route): LatLon[] => {
-  const [west, south, east, north] = boundsOf(route.points);
+  const [west, south, east, north] = boundsOfRoute(route);
   return [
     { lat: south, lon: west },
     { lat: north, lon: east },
   ];
 };
 
-export function RouteMap({ route, forecast, coveredBelow }: RouteMapProps): ReactElement {
+export const RouteMap = memo(function RouteMap({
+  route,
+  forecast,
+  coveredBelow,
+}: RouteMapProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const share = SHARE_OF_WINDOW[windowHeight < SHORT_WINDOW ? 'short' : 'usual'];
   const height = Math.round(windowHeight * share) + coveredBelow;
@@ -70,4 +75,4 @@ export function RouteMap({ route, forecast, coveredBelow }: RouteMapProps): Reac
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMeasures } from '@features/preferences';
@@ -17,7 +17,7 @@ interface WeatherStripProps {
 }
 
 /** A card. Its arrows match the north-up map above it. */
-export function WeatherStrip({ forecast }: WeatherStripProps): ReactElement {
+export const WeatherStrip = memo(function WeatherStrip({ forecast }: WeatherStripProps): ReactElement {
   const { distance } = useMeasures();
   if (!forecast.value) return <ForecastNotice forecast={forecast} />;
   const { stations, winds, reachesEnd } = forecast.value;
@@ -40,7 +40,7 @@ export function WeatherStrip({ forecast }: WeatherStripProps): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
