@@ -13,6 +13,7 @@ import {
   padBounds,
   passesNear,
   pointAt,
+  projectOnSegments,
   runsOf,
   sliceLine,
   tileAt,
@@ -67,6 +68,33 @@ test('the nearest place agrees with Turf', () => {
     expect(Math.abs(offM - turf.properties.dist * 1000)).toBeLessThan(0.1 + offM / 1000);
   });
   fc.assert(agrees, { seed: 1, numRuns: 60 });
+});
+
+test('on any stretch of a line with gaps, the nearest place is the one that reading every segment finds', () => {
+  const share = fc.double({ min: 0, max: 1, noNaN: true });
+  const holds = fc.property(
+    corners,
+    corner,
+    fc.array(share),
+    share,
+    share,
+    (shape, place, breaks, one, other) => {
+      const points = through(shape, 10);
+      const gaps = [...new Set(breaks.map((each) => Math.ceil(each * (points.length - 1))))].filter(Boolean);
+      const line = lineOf({ points, gaps: gaps.sort((a, b) => a - b) });
+      const stretch = [Math.min(one, other) * line.lengthM, Math.max(one, other) * line.lengthM];
+      let leastM = Infinity;
+      projectOnSegments(
+        line,
+        at(...place),
+        ...stretch,
+        () => Infinity,
+        (_, __, offM) => (leastM = Math.min(leastM, offM)),
+      );
+      expect(nearestOnLine(line, at(...place), ...stretch).offM).toBeCloseTo(leastM, 1);
+    },
+  );
+  fc.assert(holds, { seed: 3 });
 });
 
 test('a slice is as long as its ends are apart', () => {

@@ -3,6 +3,8 @@ import type { LatLon } from '@core/model';
 import { type Line, segmentAt } from './line';
 import { METRES_PER_DEG, metresPerDegLon, wrapDeg } from './sphere';
 
+const SAMPLES = 16;
+
 /** Sees a segment's nearest point to a position, and the segment's extent east and north in metres. */
 export type SegmentVisitor = (
   segment: number,
@@ -60,15 +62,39 @@ export interface Projection {
   offM: number;
 }
 
+/**
+ * A distance within which a long stretch surely comes, from ever finer samples of it. Without one, a search
+ * would read every segment of a line that keeps getting nearer.
+ */
+function surelyWithinM(line: Line, position: LatLon, fromM: number, toM: number): number {
+  const lonScale = metresPerDegLon(position.lat);
+  let [first, last, leastM] = [segmentAt(line, fromM) + 1, segmentAt(line, toM), Infinity];
+  while (last - first > 2 * SAMPLES) {
+    const stride = Math.floor((last - first) / SAMPLES);
+    let [best, bestM] = [first, Infinity];
+    for (let index = first; index <= last; index += stride) {
+      // A point between two gaps lies on no segment.
+      if (line.alongM[index + 1] === line.alongM[index]) continue;
+      const { lat, lon } = line.points[index];
+      const offM = Math.hypot(wrapDeg(lon - position.lon) * lonScale, (lat - position.lat) * METRES_PER_DEG);
+      if (offM < bestM) [best, bestM] = [index, offM];
+    }
+    leastM = Math.min(leastM, bestM);
+    [first, last] = [Math.max(first, best - stride), Math.min(last, best + stride)];
+  }
+  return leastM + 1;
+}
+
 /** The nearest place on a stretch of the line; the earliest where several are equally near. */
 export function nearestOnLine(line: Line, position: LatLon, fromM = 0, toM = line.lengthM): Projection {
   let nearest = { segment: 0, alongM: 0, offM: Infinity };
+  const withinM = surelyWithinM(line, position, fromM, toM);
   projectOnSegments(
     line,
     position,
     fromM,
     toM,
-    () => nearest.offM,
+    () => Math.min(withinM, nearest.offM),
     (segment, alongM, offM) => {
       if (offM < nearest.offM - 0.001) nearest = { segment, alongM, offM };
     },
