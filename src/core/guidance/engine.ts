@@ -18,7 +18,7 @@ import { isUsable, type Motion, move, startMotion, STILL_MPS } from './motion';
 import { breakTrack, NEW_ODOMETER, record } from './odometer';
 import { learnPace } from './pace';
 import { hasJoined, NOWHERE, type Place, placeAt } from './place';
-import { gapAt, wayBackOf } from './wayBack';
+import { wayBackOf } from './wayBack';
 
 /** A first fix with this long a silence after it was the receiver's last known position. */
 const STALE_FIRST_FIX_S = 120;
@@ -69,8 +69,7 @@ const stopsUpTo = ({ stops }: Guide, progressM: number): number =>
 function warn(state: GuidanceState, before: Place, motion: Motion, effects: GuidanceEffect[]): void {
   const { guide, place } = state;
   if (place.isOff && !before.isOff) {
-    const cause = !hasJoined(place) ? 'away' : gapAt(guide, place) ? 'gap' : 'left';
-    effects.push({ type: 'offRoute', cause, wayBack: wayBackOf(guide, place, motion.fix) });
+    effects.push({ type: 'offRoute', wayBack: wayBackOf(guide, place, motion.fix) });
   }
   if (before.isOff && !place.isOff) effects.push({ type: 'backOnRoute' });
   if (place.isWrongWay && !before.isWrongWay) effects.push({ type: 'wrongWay' });

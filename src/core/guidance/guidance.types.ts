@@ -40,7 +40,7 @@ export type GuidanceEffect =
   | { type: 'cue'; turns: Instruction[]; inM: number; isLast: boolean }
   /** A new route leads back the way the rider came. */
   | { type: 'turnRound'; turn: Instruction }
-  | { type: 'offRoute'; wayBack: WayBack; cause: 'left' | 'away' | 'gap' }
+  | { type: 'offRoute'; wayBack: WayBack }
   | { type: 'backOnRoute' | 'wrongWay' | 'arrive' | 'finished' }
   | { type: 'stopReached' | 'stopSkipped'; stop: RoutePoint }
   | { type: 'nearDestination'; inM: number }

@@ -9,6 +9,7 @@ import {
 import type { LatLon } from '@core/model';
 
 import { carryOn, correctTo, type Guess, guessAt, isSettled, OUTAGE_FROM_S, surpriseAt } from './guess';
+import { firstBeyond } from './guide';
 import { STILL_MPS } from './motion';
 
 const WINDOW_M = 300;
@@ -121,6 +122,12 @@ function measuredAt({ speedMps, courseDeg }: Sighting, agreement: number): numbe
   return agreement < BACKWARDS_UNDER ? -speedMps : speedMps;
 }
 
+/** A gap has no length, so a guess that rolls on past its edge would be miles away. */
+function isGapBetween({ gaps, alongM }: Line, oneM: number, otherM: number): boolean {
+  const gap = gaps[firstBeyond(gaps, Math.min(oneM, otherM) - 1, (index) => alongM[index])];
+  return gap !== undefined && alongM[gap] <= Math.max(oneM, otherM);
+}
+
 /** A guess moved to a foot, by riding on or by a fresh start there, whichever costs less. */
 function moveTo(guess: Guess, { alongM, offM, agreement }: Foot, sighting: Sighting): Guess {
   const { seconds, noise, movedM, rolledM, courseDeg } = sighting;
@@ -158,6 +165,7 @@ function moveTo(guess: Guess, { alongM, offM, agreement }: Foot, sighting: Sight
 function coast(line: Line, best: Guess, others: Guess[], sighting: Sighting): Guess[] {
   if (!isSettled(best) || sighting.seconds > OUTAGE_FROM_S) return [];
   const { alongM, speedMps } = carryOn(best, sighting.seconds);
+  if (isGapBetween(line, best.alongM, alongM)) return [];
   if (others.some((other) => Math.abs(other.alongM - alongM) < SAME_PLACE_M)) return [];
   const offM = distanceBetween(pointAt(line, alongM), sighting.position);
   return [{ ...guessAt(alongM, speedMps), offM, driftM: best.driftM, cost: COST.outlier }];
@@ -171,9 +179,12 @@ export function followGuesses(line: Line, guesses: Guess[], sighting: Sighting, 
   const { movedM, rolledM } = sighting;
   const lastM = guesses[0].alongM;
   const toM = lastM + WINDOW_M + Math.max(2 * movedM, rolledM);
-  const next = feetOn(line, sighting, Math.max(0, lastM - WINDOW_M - movedM), toM, reachM).map((foot) =>
-    guesses.map((guess) => moveTo(guess, foot, sighting)).reduce((a, b) => (b.cost < a.cost ? b : a)),
-  );
+  const next = feetOn(line, sighting, Math.max(0, lastM - WINDOW_M - movedM), toM, reachM).map((foot) => {
+    const best = guesses
+      .map((guess) => moveTo(guess, foot, sighting))
+      .reduce((a, b) => (b.cost < a.cost ? b : a));
+    return isGapBetween(line, foot.alongM, best.alongM) ? { ...best, alongM: foot.alongM } : best;
+  });
   if (next.length === 0) return next;
   next.push(...coast(line, guesses[0], next, sighting));
   next.sort((a, b) => a.cost - b.cost || a.alongM - b.alongM);

@@ -5,6 +5,8 @@ export interface Rider extends LatLon {
 }
 
 export interface WayBack {
+  /** The rider has left the line, has yet to reach it, or is crossing one of its gaps. */
+  cause: 'left' | 'away' | 'gap';
   point: LatLon;
   distanceM: number;
   /** From the rider to the point, clockwise from north. */

@@ -10,15 +10,12 @@ const LOOK_BACK_M = 500;
 const AT_GAP_M = 50;
 
 /** The gap at whose edge the rider left the line. */
-export function gapAt(guide: Guide, { progressM }: Place): Guide['gaps'][number] | undefined {
-  const gap = gapNear(guide, progressM);
-  return gap && gap.atM - progressM < AT_GAP_M ? gap : undefined;
+function gapAt(guide: Guide, place: Place): Guide['gaps'][number] | undefined {
+  const gap = gapNear(guide, place.progressM);
+  return gap && hasJoined(place) && gap.atM - place.progressM < AT_GAP_M ? gap : undefined;
 }
 
-function targetOf(guide: Guide, place: Place, position: LatLon): LatLon {
-  const { route, line } = guide;
-  const gap = hasJoined(place) && gapAt(guide, place);
-  if (gap) return line.points[gap.index];
+function targetOf({ route, line }: Guide, place: Place, position: LatLon): LatLon {
   const { segment, alongM } = hasJoined(place)
     ? nearestAhead(route, position, place.progressM, LOOK_BACK_M)
     : entryOf(route, position);
@@ -26,7 +23,14 @@ function targetOf(guide: Guide, place: Place, position: LatLon): LatLon {
 }
 
 export function wayBackOf(guide: Guide, place: Place, position: LatLon): WayBack {
-  const { lat, lon } = targetOf(guide, place, position);
+  const gap = gapAt(guide, place);
+  const { lat, lon } = gap ? guide.line.points[gap.index] : targetOf(guide, place, position);
   const point = { lat, lon };
-  return { point, distanceM: distanceBetween(position, point), bearingDeg: bearingBetween(position, point) };
+  const cause = gap ? 'gap' : hasJoined(place) ? 'left' : 'away';
+  return {
+    cause,
+    point,
+    distanceM: distanceBetween(position, point),
+    bearingDeg: bearingBetween(position, point),
+  };
 }

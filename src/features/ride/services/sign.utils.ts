@@ -1,12 +1,9 @@
-import { lineOf } from '@core/geometry';
 import type { Instruction, Units } from '@core/model';
 import { clockText, distanceQuantity, type Quantity, quantityText, t } from '@shared/i18n';
 import type { RideGlance } from '@shared/ports';
 
 import type { RideView } from './rideRunner.types';
 import { directionText, instructionText } from './spokenText';
-
-const AT_GAP_WITHIN_M = 20;
 
 /** The one thing that the rider must know now. The screen and the lock screen both show it. */
 export type Sign =
@@ -17,10 +14,6 @@ export type Sign =
 export const isPausedByHand = ({ state, isAutoPaused }: RideView): boolean =>
   state === 'paused' && !isAutoPaused;
 
-/** Progress rests at the edge of a gap while the rider crosses it. */
-const isAtGap = ({ route, progressM }: RideView): boolean =>
-  route.gaps.some((gap) => Math.abs(lineOf(route).alongM[gap] - progressM) < AT_GAP_WITHIN_M);
-
 export function signOf(view: RideView, units: Units): Sign {
   const { rider, wayBack, next } = view;
   if (isPausedByHand(view)) return { kind: 'paused' };
@@ -28,7 +21,7 @@ export function signOf(view: RideView, units: Units): Sign {
   if (wayBack) {
     return {
       kind: 'offRoute',
-      title: t(isAtGap(view) ? 'ride.inGap' : 'ride.offRoute'),
+      title: t(wayBack.cause === 'gap' ? 'ride.inGap' : 'ride.offRoute'),
       distance: distanceQuantity(wayBack.distanceM, units),
       direction: t('ride.routeLies', { direction: directionText(wayBack.bearingDeg, rider.courseDeg) }),
       turnDeg: wayBack.bearingDeg - (rider.courseDeg ?? 0),

@@ -55,7 +55,7 @@ export function announcementOf(
       return isCalm ? {} : { event, text, buzz: 'turn', isUrgent: true };
     }
     case 'offRoute': {
-      const text = t(OFF_ROUTE_TEXTS[effect.cause], {
+      const text = t(OFF_ROUTE_TEXTS[effect.wayBack.cause], {
         distance: spokenDistance(effect.wayBack.distanceM, units),
         direction: directionText(effect.wayBack.bearingDeg, state.motion?.courseDeg),
       });

@@ -252,6 +252,21 @@ test('a gap is shown ahead, and the way back leads across it', async () => {
   expect(ride.events.map(({ type }) => type)).toEqual(['offRoute', 'backOnRoute', 'arrive']);
 });
 
+test.each([1, 5])('with a fix every %d s, progress waits at the edge of a gap', async (seconds) => {
+  const points = [...track('0,0 1000,0').points, ...track('4000,0 5000,0').points];
+  for (const seed of SEEDS.slice(0, 8)) {
+    const ride = scenario(track(LINE, { points, gaps: [21] }), {
+      isOnline: false,
+      seed,
+      noiseM: 5,
+      isBare: seed > 3,
+    });
+    await ride.go(`${5 * seed},0 1300,0`, { speedMps: 8, seconds });
+    expect(ride.view.progressM).toBeLessThan(1001);
+    expect(ride.view.wayBack).toMatchObject({ cause: 'gap', point: at(4000, 0) });
+  }
+});
+
 test('a ferry across a gap lands on the start of the next stage, though that is also its end', async () => {
   const points = [...track('0,0 1000,0').points, ...track('4000,0 4500,0 4500,500 4000,0').points];
   const ride = scenario(track(LINE, { points, gaps: [21] }));
