@@ -77,3 +77,19 @@ export function sliceLine(line: Line, fromM: number, toM: number): Path {
 /** The unbroken stretches of a path. */
 export const runsOf = <Point extends LatLngEle>({ points, gaps }: Path<Point>): Point[][] =>
   [0, ...gaps].map((start, run) => points.slice(start, gaps[run]));
+
+/** The index of the first item beyond a distance, in a list that is in riding order. */
+export function firstBeyond<Item>(
+  items: readonly Item[],
+  atM: number,
+  placeOf: (item: Item) => number,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (placeOf(items[middle]) > atM) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

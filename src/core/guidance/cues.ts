@@ -1,8 +1,8 @@
 import { climbAhead } from '@core/elevation';
-import { distanceBetween } from '@core/geometry';
+import { distanceBetween, firstBeyond } from '@core/geometry';
 import { ARRIVAL, type Climb, CUES, type Instruction, type LatLon, type Route } from '@core/model';
 
-import { firstBeyond, gapNear, type Guide } from './guide';
+import { gapNear, type Guide } from './guide';
 import type { Motion } from './motion';
 
 /** A turn stays the next one for this far, in case the progress is a little ahead of the rider. */

@@ -1,4 +1,4 @@
-import { bearingBetween, pointAt, segmentAt, turnBetween } from '@core/geometry';
+import { bearingBetween, firstBeyond, pointAt, segmentAt, turnBetween } from '@core/geometry';
 import { finish } from '@core/job';
 import { ARRIVAL, type Fix, type Instruction, type Route } from '@core/model';
 
@@ -12,7 +12,7 @@ import type {
   GuidanceState,
   GuidanceStep,
 } from './guidance.types';
-import { firstBeyond, type Guide, guideOf } from './guide';
+import { type Guide, guideOf } from './guide';
 import { locate } from './locate';
 import { isUsable, type Motion, move, startMotion, STILL_MPS } from './motion';
 import { breakTrack, NEW_ODOMETER, record } from './odometer';

@@ -1,5 +1,5 @@
 import { type Heights, heightsOf } from '@core/elevation';
-import { distanceBetween, type Line, measure, passesNear } from '@core/geometry';
+import { distanceBetween, firstBeyond, type Line, measure, passesNear } from '@core/geometry';
 import type { Job } from '@core/job';
 import { ARRIVAL, type Route, type Waypoint } from '@core/model';
 import { isClosed, type StopMark, stopMarksOf } from '@core/reroute';
@@ -61,22 +61,6 @@ export function* guideOf(route: Route): Job<Guide> {
   };
   guides.set(route, guide);
   return guide;
-}
-
-/** The index of the first item beyond a distance, in a list that is in riding order. */
-export function firstBeyond<Item>(
-  items: readonly Item[],
-  atM: number,
-  placeOf: (item: Item) => number,
-): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (placeOf(items[middle]) > atM) high = middle;
-    else low = middle + 1;
-  }
-  return low;
 }
 
 /** The next gap, which stays so for a few metres in case the progress has run over its edge. */

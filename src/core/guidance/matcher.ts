@@ -1,6 +1,7 @@
 import {
   bearingAt,
   distanceBetween,
+  firstBeyond,
   type Line,
   pointAt,
   projectOnSegments,
@@ -9,7 +10,6 @@ import {
 import type { LatLon } from '@core/model';
 
 import { carryOn, correctTo, type Guess, guessAt, isSettled, OUTAGE_FROM_S, surpriseAt } from './guess';
-import { firstBeyond } from './guide';
 import { STILL_MPS } from './motion';
 
 const WINDOW_M = 300;

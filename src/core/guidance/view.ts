@@ -1,11 +1,10 @@
-import { bearingBetween, distanceBetween, pointAt, turnBetween } from '@core/geometry';
+import { bearingBetween, distanceBetween, firstBeyond, pointAt, turnBetween } from '@core/geometry';
 import type { NavState, RoutePoint } from '@core/model';
 import { destinationOf } from '@core/reroute';
 
 import { nextIndexOf } from './cues';
 import { turnRoundAt } from './engine';
 import type { GuidanceState } from './guidance.types';
-import { firstBeyond } from './guide';
 import { isWeak } from './motion';
 import { timeLeftS } from './pace';
 import { hasJoined } from './place';
