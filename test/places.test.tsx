@@ -44,7 +44,8 @@ test('places load when the connection returns, become a via, and can be cleared'
   expect(alongM).toBeCloseTo((place.lat - 47.1) * 111_195, -1);
 
   act(() => useConnection.setState({ isOnline: false }));
-  fireEvent.press(await screen.findByLabelText(/^Clear cached POIs, 0\.1/, {}, PATIENT));
+  await screen.findByText(/^0\.1\sMB/, {}, PATIENT);
+  fireEvent.press(screen.getByLabelText('Clear cached POIs'));
   fireEvent.press(screen.getByLabelText('Clear'));
   await screen.findByText(/not downloaded/, {}, PATIENT);
 });

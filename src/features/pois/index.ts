@@ -1,5 +1,5 @@
 export { MedalList } from './components/MedalList';
-export { PlacesSheet } from './components/PlacesSheet';
+export { PLACES_SHEET_PCT, PlacesSheet } from './components/PlacesSheet';
 export { PlaceStorageRow } from './components/PlaceStorageRow';
 export { medalText } from './config/categoryLooks';
 export { usePlacePins } from './hooks/usePlacePins';

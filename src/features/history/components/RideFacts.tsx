@@ -5,34 +5,33 @@ import { useMeasures } from '@features/preferences';
 import { Card, FigureRow, ListRow, Notice, Text } from '@shared/components';
 import { clockText, dateText, durationText, t } from '@shared/i18n';
 
-import { RideFigures } from './RideFigures';
-
 interface RideFactsProps {
   ride: RideSummary;
 }
 
 export function RideFacts({ ride }: RideFactsProps): ReactElement {
-  const { speed } = useMeasures();
+  const { distance, height, speed } = useMeasures();
   const [startMs, endMs] = [Date.parse(ride.startedAt), Date.parse(ride.endedAt)];
   return (
     <>
-      {ride.isSimulated ? <Notice text={t('history.simulatedHint')} /> : null}
       <Card>
         <Text variant="label" color="textMuted">
           {dateText(startMs)} · {clockText(startMs)}–{clockText(endMs)}
         </Text>
-        <RideFigures ride={ride} />
-      </Card>
-      <Card>
+        <FigureRow
+          figures={[
+            { icon: 'map-marker-distance', label: t('common.distance'), value: distance(ride.distanceM) },
+            { icon: 'timer-outline', label: t('history.movingTime'), value: durationText(ride.movingTimeS) },
+            { icon: 'trending-up', label: t('common.gain'), value: height(ride.gainM) },
+          ]}
+        />
         <FigureRow
           figures={[
             {
-              icon: 'speedometer',
               label: t('history.averageSpeed'),
               value: speed(ride.movingTimeS > 0 ? ride.distanceM / ride.movingTimeS : 0),
             },
             {
-              icon: 'clock-outline',
               label: t('history.totalTime'),
               value: durationText((endMs - startMs) / 1000),
             },
@@ -40,6 +39,7 @@ export function RideFacts({ ride }: RideFactsProps): ReactElement {
         />
         {ride.savedToHealth ? <ListRow icon="heart-pulse" title={t('history.inHealth')} /> : null}
       </Card>
+      {ride.isSimulated ? <Notice text={t('history.simulatedHint')} /> : null}
     </>
   );
 }

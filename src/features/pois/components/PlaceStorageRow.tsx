@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Dialog, ListRow, showToast } from '@shared/components';
+import { Dialog, IconButton, ListRow, showToast } from '@shared/components';
 import { useLoad } from '@shared/hooks';
 import { explain, megabytesText, t, withCause } from '@shared/i18n';
 
@@ -22,11 +22,14 @@ export function PlaceStorageRow(): ReactElement {
   return (
     <>
       <ListRow
-        icon="map-marker-remove-outline"
-        title={t('pois.clear')}
+        icon="map-marker-multiple-outline"
+        title={t('pois.cached')}
         description={status === 'failed' ? explain(error) : size}
-        isDisabled={bytes === 0}
-        onPress={() => setIsAsking(true)}
+        trailing={
+          bytes === 0 ? null : (
+            <IconButton icon="delete-outline" label={t('pois.clear')} onPress={() => setIsAsking(true)} />
+          )
+        }
       />
       {isAsking ? (
         <Dialog

@@ -14,6 +14,9 @@ import { PlacesStatus } from './PlacesStatus';
 import { placeText } from '../config/categoryLooks';
 import { usePlacesAhead } from '../hooks/usePlacesAhead';
 
+/** Its share of the screen, so that a map can keep clear of it. */
+export const PLACES_SHEET_PCT = 62;
+
 interface PlacesSheetProps {
   route: Route;
   /** Read every few seconds, so that a fix does not redraw the list. */
@@ -57,7 +60,7 @@ function PlaceList({
 export function PlacesSheet(props: PlacesSheetProps): ReactElement {
   const { route, isRiding = false, onClose } = props;
   return (
-    <Sheet title={t('pois.title')} onClose={onClose} holdsList>
+    <Sheet title={t('pois.title')} onClose={onClose} heightPct={PLACES_SHEET_PCT} holdsList>
       <CategoryChips isLarge={isRiding} />
       {/* Progress counts anew on a new line, as after a reroute. */}
       <PlaceList key={`${route.id} ${route.distanceM}`} {...props} />

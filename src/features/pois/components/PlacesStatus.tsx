@@ -37,7 +37,7 @@ function Headline({ ahead: { places, coverage, download } }: PlacesStatusProps):
   }
   if (places.length === 0) return <Notice text={t('pois.none', { distance: distance(PLACES.bufferM) })} />;
   return (
-    <Text variant="label" color="textMuted">
+    <Text variant="label" color="textMuted" maxScale={1.2}>
       {t('pois.tapToAdd')}
     </Text>
   );

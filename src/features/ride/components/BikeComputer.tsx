@@ -18,7 +18,7 @@ import {
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useSeen } from '../hooks/useSeen';
 import type { RideView } from '../services/rideRunner.types';
-import { arrivalMsOf } from '../services/sign.utils';
+import { arrivalMsOf, isPausedByHand } from '../services/sign.utils';
 
 const UNKNOWN = '–';
 
@@ -26,9 +26,9 @@ type Reading = Record<'value' | 'caption' | 'label', string>;
 
 type Gauge = (view: RideView, units: Units) => Reading;
 
-const speedOf: Gauge = ({ rider, isWeakSignal, speedMps }, units) => {
-  const speed = speedQuantity(speedMps, units);
-  return rider && !isWeakSignal
+const speedOf: Gauge = (view, units) => {
+  const speed = speedQuantity(view.speedMps, units);
+  return view.rider && !view.isWeakSignal && !isPausedByHand(view)
     ? { value: speed.value, caption: speed.unit, label: t('ride.speedIs', { speed: quantityText(speed) }) }
     : { value: UNKNOWN, caption: speed.unit, label: t('ride.speedUnknown') };
 };

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PLACES_SHEET_PCT } from '@features/pois';
 import { IconButton } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
@@ -24,6 +25,7 @@ export function Cockpit(): ReactElement {
   const [cueHeight, onCueLayout] = useHeight();
   const [dashboardHeight, onDashboardLayout] = useHeight();
   const edges = { top: insets.top + space.sm, bottom: Math.max(insets.bottom, space.sm) };
+  const placesHeight = ((useWindowDimensions().height - edges.top) * PLACES_SHEET_PCT) / 100;
 
   return (
     <View style={styles.screen}>
@@ -31,7 +33,7 @@ export function Cockpit(): ReactElement {
         <RideMap
           isFollowing={isFollowing}
           top={edges.top + cueHeight}
-          bottom={edges.bottom + dashboardHeight}
+          bottom={panel === 'places' ? placesHeight : edges.bottom + dashboardHeight}
           onUserMove={letGo}
         />
         <View style={[styles.overlay, edges]}>

@@ -51,7 +51,7 @@ export const Dashboard = memo(function Dashboard(): ReactElement {
   const notice = useRideNotice();
   const hasRoomForClimb = !useIsCompact() || !notice;
   return (
-    <Card isFloating style={styles.card}>
+    <Card isFloating testID="dashboard" style={styles.card}>
       {notice ? <RideNotice {...notice} /> : null}
       {hasRoomForClimb ? <Climb /> : null}
       <BikeComputer />

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { changePreferences, usePreferences } from '@features/preferences';
 import { Button, Notice, Sheet, Wrap } from '@shared/components';
@@ -15,8 +14,8 @@ import type { RideRunner } from '../services/rideRunner.types';
 import { isPausedByHand } from '../services/sign.utils';
 import type { Panel } from '../types';
 
-const HEIGHT_DP = 420;
-const ROW_DP = 80;
+/** On a small phone it takes the cue's place too, so that nothing must be scrolled to with gloves. */
+const TALLEST_PCT = 100;
 
 interface RideMenuProps {
   runner: RideRunner;
@@ -29,9 +28,6 @@ export function RideMenu({ runner, onChoose }: RideMenuProps): ReactElement {
   const isForegroundOnly = useIsForegroundOnly();
   const isPaused = useSeen(isPausedByHand);
   const hasStop = useSeen((view) => view.pointsAhead.some(({ kind }) => kind === 'stop'));
-  const wantedDp =
-    HEIGHT_DP + useSafeAreaInsets().bottom + ROW_DP * (Number(hasStop) + Number(isForegroundOnly));
-  const heightPct = Math.min(92, Math.ceil((100 * wantedDp) / useWindowDimensions().height));
 
   const closeAfter = (action: () => unknown) => (): void => {
     onChoose(null);
@@ -45,7 +41,7 @@ export function RideMenu({ runner, onChoose }: RideMenuProps): ReactElement {
   const openSettings = (): void => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Settings' }));
 
   return (
-    <Sheet title={t('ride.menu')} heightPct={heightPct} onClose={() => onChoose(null)}>
+    <Sheet title={t('ride.menu')} heightPct={TALLEST_PCT} onClose={() => onChoose(null)}>
       <Wrap>
         <Button
           label={t(isPaused ? 'ride.resume' : 'ride.pause')}

@@ -10,9 +10,10 @@ import type { RideNoticeContent } from '../hooks/useRideNotice';
 
 export function RideNotice({ text, isWarning, action, onClose }: RideNoticeContent): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, isWarning && styles.warning]}>
-      <Text variant="label" maxScale={useIsCompact() ? 1.05 : 1.3} style={styles.text}>
+      <Text variant="label" maxScale={isCompact ? 1.05 : 1.3} style={styles.text}>
         {text}
       </Text>
       {action ? (
@@ -22,10 +23,12 @@ export function RideNotice({ text, isWarning, action, onClose }: RideNoticeConte
           onPress={action.onPress}
           style={styles.action}
         >
-          <Icon name={action.icon} color="accent" />
-          <Text variant="label" color="accent" maxScale={1}>
-            {action.label}
-          </Text>
+          <Icon name={action.icon} size={28} color="accent" />
+          {isCompact ? null : (
+            <Text variant="label" color="accent" maxScale={1}>
+              {action.label}
+            </Text>
+          )}
         </Touchable>
       ) : null}
       {onClose && !action ? (

@@ -14,6 +14,8 @@ import type { RideView } from '../services/rideRunner.types';
 import { isPausedByHand } from '../services/sign.utils';
 import { useRide } from '../store/rideStore';
 
+const GAP_CAUTION_M = 500;
+
 /** The most pressing first. Off the line, distances along it would mislead. */
 function tagsOf(view: RideView, isOnline: boolean, { distance }: Measures): TagProps[] {
   const { isWeakSignal, isAutoPaused, hasArrived, gapAhead, nextWaypoint, state, wayBack } = view;
@@ -26,11 +28,13 @@ function tagsOf(view: RideView, isOnline: boolean, { distance }: Measures): TagP
   if (gapAhead && !wayBack) {
     const text = t('ride.gapAhead', { across: distance(gapAhead.acrossM) });
     const figure = t('ride.inDistance', { distance: distance(gapAhead.inM) });
-    tags.push({ icon: 'transit-skip', text, figure, isCaution: true });
+    tags.push({ icon: 'transit-skip', text, figure, isCaution: gapAhead.inM <= GAP_CAUTION_M });
   }
   if (nextWaypoint && !wayBack) {
     const text = nextWaypoint.waypoint.name || t('ride.waypoint');
-    tags.push({ icon: 'flag-variant', text, figure: distance(nextWaypoint.inM) });
+    const isBeforeGap = gapAhead !== null && gapAhead.inM > Math.max(GAP_CAUTION_M, nextWaypoint.inM);
+    const tag: TagProps = { icon: 'flag-variant', text, figure: distance(nextWaypoint.inM) };
+    tags.splice(tags.length - Number(isBeforeGap), 0, tag);
   }
   return tags;
 }

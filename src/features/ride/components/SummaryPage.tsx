@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Ride } from '@core/model';
 import { RideFacts, TrackMap } from '@features/history';
 import { MedalList } from '@features/pois';
-import { Button, Card, Dialog, Notice, Screen, SwitchRow, Wrap } from '@shared/components';
-import { radius, space } from '@shared/design';
+import { Button, Card, Dialog, Notice, Screen, SwitchRow, Text, Wrap } from '@shared/components';
+import { space } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { useRideSaving } from '../hooks/useRideSaving';
@@ -25,6 +25,18 @@ export function SummaryPage({ ride }: SummaryPageProps): ReactElement {
   };
   const footer = (
     <Wrap>
+      {failure ? (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color="danger"
+          maxScale={1.3}
+          style={styles.failure}
+        >
+          {failure}
+        </Text>
+      ) : null}
       <Button
         label={t('ride.discard')}
         variant="neutral"
@@ -44,7 +56,6 @@ export function SummaryPage({ ride }: SummaryPageProps): ReactElement {
   );
   return (
     <Screen title={t('ride.summary')} onBack={goBack} footer={footer}>
-      {failure ? <Notice tone="error" text={failure} /> : null}
       <RideFacts ride={ride} />
       {health ? (
         <Card style={styles.health}>
@@ -59,11 +70,7 @@ export function SummaryPage({ ride }: SummaryPageProps): ReactElement {
       ) : null}
       {health?.isRefused ? <Notice tone="caution" text={t('ride.healthRefused')} /> : null}
       <MedalList places={ride.medalPlaces} />
-      {ride.track.length > 1 ? (
-        <View style={styles.map}>
-          <TrackMap ride={ride} />
-        </View>
-      ) : null}
+      <TrackMap ride={ride} />
       {isAsking ? (
         <Dialog
           title={t('ride.discardQuestion')}
@@ -77,7 +84,8 @@ export function SummaryPage({ ride }: SummaryPageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 200, borderRadius: radius.lg, overflow: 'hidden' },
+  // Beside Retry, where it is seen however far the page is scrolled.
+  failure: { width: '100%' },
   health: { paddingVertical: space.xs },
   discard: { flexGrow: 1 },
   save: { flexGrow: 3 },
