@@ -11,6 +11,7 @@ export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
+export { RowDivider } from './RowDivider';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { Segments } from './Segments';

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type CycleRouteListing, MAX_AREA_REACH_M } from '@core/discover';
 import { useMeasures } from '@features/preferences';
-import { Busy, EmptyState, Icon, ListRow, Notice } from '@shared/components';
+import { Busy, EmptyState, Icon, ListRow, Notice, RowDivider } from '@shared/components';
 import { type PaletteColor, space } from '@shared/design';
 import { explain, t, withCause } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
@@ -37,16 +37,21 @@ function SearchStatus({ search: { locating, results, isAreaCut } }: SearchStatus
 }
 
 interface CycleRouteListProps extends SearchStatusProps {
+  /** The route that the rider comes back from. The list opens there, not at its top. */
+  closedId?: CycleRouteListing['id'];
   onOpen: (listing: CycleRouteListing) => void;
 }
 
-export function CycleRouteList({ search, onOpen }: CycleRouteListProps): ReactElement {
+export function CycleRouteList({ search, closedId, onOpen }: CycleRouteListProps): ReactElement {
   const { distance } = useMeasures();
   const { bottom } = useSafeAreaInsets();
+  const listings = search.results.value ?? [];
+  const [rowBefore] = useState(() => listings.findIndex(({ id }) => id === closedId) - 1);
   return (
     <FlashList
       tabIndex={0}
-      data={search.results.value ?? []}
+      data={listings}
+      initialScrollIndex={rowBefore > 0 ? rowBefore : undefined}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => (
         <ListRow
@@ -58,6 +63,7 @@ export function CycleRouteList({ search, onOpen }: CycleRouteListProps): ReactEl
           onPress={() => onOpen(item)}
         />
       )}
+      ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={
         <View style={styles.status}>
           <SearchStatus search={search} />

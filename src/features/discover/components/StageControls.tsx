@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useMeasures } from '@features/preferences';
-import { Chip, Notice, StepSlider, Text, Wrap } from '@shared/components';
+import { Notice, Segments, StepSlider, SwitchRow, Text } from '@shared/components';
 import { t } from '@shared/i18n';
 
 import type { StageChoice } from '../hooks/useStageChoice';
@@ -21,17 +21,16 @@ export function StageControls({ choice }: StageControlsProps): ReactElement {
   const gaps = stage.path.gaps.length;
   return (
     <>
-      <Wrap>
-        <Chip label={t('discover.whole')} isSelected={isWhole} onPress={() => choice.setWhole(true)} />
-        <Chip label={t('discover.stage')} isSelected={!isWhole} onPress={() => choice.setWhole(false)} />
-        <Chip
-          role="checkbox"
-          icon="swap-horizontal"
-          label={t('discover.reverse')}
-          isSelected={isReversed}
-          onPress={choice.reverse}
-        />
-      </Wrap>
+      <Segments
+        label={t('discover.extent')}
+        options={[
+          { value: true, label: t('discover.whole') },
+          { value: false, label: t('discover.stage') },
+        ]}
+        value={isWhole}
+        onChange={choice.setWhole}
+        minWidth={70}
+      />
       {isWhole ? null : (
         <>
           <Text variant="label" color="textMuted">
@@ -53,6 +52,12 @@ export function StageControls({ choice }: StageControlsProps): ReactElement {
           ))}
         </>
       )}
+      <SwitchRow
+        icon="swap-horizontal"
+        title={t('discover.reverse')}
+        isOn={isReversed}
+        onChange={choice.reverse}
+      />
       {gaps > 0 ? <Notice tone="caution" text={t('discover.gaps', { gaps })} /> : null}
       {stage.wrongWayM > NOTICEABLE_M ? (
         <Notice tone="caution" text={t('discover.wrongWay', { distance: distance(stage.wrongWayM) })} />

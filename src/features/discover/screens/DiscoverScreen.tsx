@@ -31,7 +31,11 @@ export function DiscoverScreen({ navigation, route: { params } }: DiscoverScreen
   );
   const opening = useLoad(open);
   const choice = useStageChoice(opening.value);
-  const close = (): void => setListing(null);
+  const [closedId, setClosedId] = useState<CycleRouteListing['id']>();
+  const close = (): void => {
+    setClosedId(listing?.id);
+    setListing(null);
+  };
   useAndroidBack(useIsFocused() && listing ? close : null);
 
   return (
@@ -46,11 +50,13 @@ export function DiscoverScreen({ navigation, route: { params } }: DiscoverScreen
         {listing ? (
           <CycleRoutePanel listing={listing} opening={opening} choice={choice} />
         ) : (
-          <CycleRouteList search={search} onOpen={setListing} />
+          <CycleRouteList search={search} closedId={closedId} onOpen={setListing} />
         )}
       </View>
     </Screen>
   );
 }
 
-const useStyles = themedStyles((palette) => ({ panel: { flex: 11, backgroundColor: palette.surface } }));
+const useStyles = themedStyles((palette) => ({
+  panel: { flex: 11, borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+}));

@@ -36,30 +36,27 @@ export const RideItem = memo(function RideItem({ ride }: RideItemProps): ReactEl
       style={styles.item}
     >
       <Card style={styles.card}>
-        <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={3}>
-            {name}
+        <Text variant="strong" numberOfLines={3}>
+          {name}
+        </Text>
+        <Wrap style={styles.tight}>
+          <Text variant="label" color="textMuted">
+            {when}
           </Text>
-          <Wrap style={styles.tight}>
-            <Text variant="label" color="textMuted">
-              {when}
+          {marks.map((mark) => (
+            <Text key={mark} variant="caption" color="accent" style={styles.mark}>
+              {mark}
             </Text>
-            {marks.map((mark) => (
-              <Text key={mark} variant="caption" color="accent" style={styles.mark}>
-                {mark}
-              </Text>
-            ))}
-          </Wrap>
-          <Wrap style={styles.figures}>
-            {figures.map(([icon, value]) => (
-              <View key={icon} style={styles.figure}>
-                <Icon name={icon} size={18} color="primary" />
-                <Text>{value}</Text>
-              </View>
-            ))}
-          </Wrap>
-        </View>
-        <Icon name="chevron-right" color="textMuted" />
+          ))}
+        </Wrap>
+        <Wrap style={styles.figures}>
+          {figures.map(([icon, value]) => (
+            <View key={icon} style={styles.figure}>
+              <Icon name={icon} size={18} color="primary" />
+              <Text>{value}</Text>
+            </View>
+          ))}
+        </Wrap>
       </Card>
     </Touchable>
   );
@@ -67,10 +64,9 @@ export const RideItem = memo(function RideItem({ ride }: RideItemProps): ReactEl
 
 const useStyles = themedStyles((palette) => ({
   item: { marginBottom: space.md },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingRight: space.sm },
-  texts: { flex: 1, gap: 2 },
+  card: { gap: 2 },
   tight: { rowGap: space.xs },
   mark: { paddingHorizontal: space.sm, borderRadius: radius.sm, backgroundColor: palette.accentTint },
-  figures: { columnGap: space.lg, rowGap: 0, marginTop: space.xs },
+  figures: { columnGap: space.md, rowGap: 0, marginTop: space.xs },
   figure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -5,7 +5,7 @@ import type { RouteSource, RouteSummary } from '@core/model';
 import { OfflineStatus } from '@features/offline';
 import { useMeasures } from '@features/preferences';
 import { Icon, IconButton, type IconName, Text, Touchable } from '@shared/components';
-import { radius, space, target, themedStyles, usePalette } from '@shared/design';
+import { radius, space, target, themedStyles, useHasLargeText, usePalette } from '@shared/design';
 import { dateText, t } from '@shared/i18n';
 
 import { SwipeToDelete } from './SwipeToDelete';
@@ -29,6 +29,7 @@ interface SavedRouteItemProps {
 export const SavedRouteItem = memo(function SavedRouteItem({ route }: SavedRouteItemProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const hasRoomForTile = !useHasLargeText();
   const [busyId, setBusyId] = useState<string>();
   const isSwiping = useRef(false);
   const { id, name, source, createdAt } = route;
@@ -55,13 +56,15 @@ export const SavedRouteItem = memo(function SavedRouteItem({ route }: SavedRoute
           onPress={() => isSwiping.current || whileBusy(openSavedRoute)}
           style={styles.main}
         >
-          <View style={styles.tile}>
-            {busyId === id ? (
-              <ActivityIndicator color={palette.primary} aria-hidden />
-            ) : (
-              <Icon name={SOURCE_ICONS[source]} color="primary" />
-            )}
-          </View>
+          {hasRoomForTile || busyId === id ? (
+            <View style={styles.tile}>
+              {busyId === id ? (
+                <ActivityIndicator color={palette.primary} aria-hidden />
+              ) : (
+                <Icon name={SOURCE_ICONS[source]} color="primary" />
+              )}
+            </View>
+          ) : null}
           <View style={styles.texts}>
             <Text variant="strong" numberOfLines={4}>
               {name}
@@ -71,9 +74,12 @@ export const SavedRouteItem = memo(function SavedRouteItem({ route }: SavedRoute
           </View>
         </Touchable>
         <View style={styles.footer}>
-          <Text variant="caption" color="textMuted" style={styles.origin}>
-            {sourceText} · {dateText(Date.parse(createdAt))}
-          </Text>
+          <View style={styles.origin}>
+            <Text variant="caption">{sourceText}</Text>
+            <Text variant="caption" color="textMuted">
+              {dateText(Date.parse(createdAt))}
+            </Text>
+          </View>
           <View style={styles.actions}>
             <IconButton
               icon="pencil-outline"
@@ -127,6 +133,6 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  origin: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: space.xs },
+  origin: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
   actions: { flexDirection: 'row' },
 }));

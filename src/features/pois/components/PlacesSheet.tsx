@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Address, Route } from '@core/model';
 import type { PlaceOnRoute } from '@core/places';
-import { Sheet } from '@shared/components';
+import { RowDivider, Sheet } from '@shared/components';
 import { space } from '@shared/design';
 import { t } from '@shared/i18n';
 
@@ -50,6 +50,7 @@ function PlaceList({
           onPress={() => handleAdd(item)}
         />
       )}
+      ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={<PlacesStatus ahead={ahead} />}
       windowSize={5}
       contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}

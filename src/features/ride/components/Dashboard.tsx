@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { climbAhead } from '@core/elevation';
 import { NextClimb } from '@features/elevation';
 import { Button, Card } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
@@ -13,17 +14,23 @@ import { useRideNotice } from '../hooks/useRideNotice';
 import { useSeen } from '../hooks/useSeen';
 import { currentSession } from '../services/currentRide.service';
 import { stopRide } from '../services/rideCommands.service';
+import type { RideView } from '../services/rideRunner.types';
 import { isPausedByHand } from '../services/sign.utils';
 import { useRide } from '../store/rideStore';
 
-/** The climb's figures are no finer than this. */
-const CLIMB_STEP_M = 10;
+const FAR_CLIMB_M = 1200;
+
+/** No finer than the climb's figures, which count in tenths of a kilometre while it is far. */
+function roundedProgressM({ route, progressM }: RideView): number {
+  const stepM = (climbAhead(route, progressM)?.toFootM ?? Infinity) > FAR_CLIMB_M ? 100 : 10;
+  return stepM * Math.round(progressM / stepM);
+}
 
 function Climb(): ReactElement | null {
   const { isShown, ...place } = useSeen((view) => ({
     isShown: view.route.climbs.length > 0 && view.next !== null && !view.wayBack && !isPausedByHand(view),
     route: view.route,
-    progressM: CLIMB_STEP_M * Math.round(view.progressM / CLIMB_STEP_M),
+    progressM: roundedProgressM(view),
   }));
   return isShown ? <NextClimb {...place} /> : null;
 }

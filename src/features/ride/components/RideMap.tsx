@@ -28,7 +28,8 @@ export const RideMap = memo(function RideMap({
   const glideMs = stepMsAt(useRide((ride) => ride.simulationRate) ?? 1);
   const line = lineOf(route);
   const { lat, lon } = rider ?? pointAt(line, progressM);
-  const bearingDeg = rider?.courseDeg ?? bearingAt(line, progressM);
+  // Without a course, the arrow to the route is given from north, and the map must agree with it.
+  const bearingDeg = rider?.courseDeg ?? (wayBack ? 0 : bearingAt(line, progressM));
   const camera = useMemo(
     (): MapCamera | null =>
       isFollowing ? { kind: 'follow', center: { lat, lon }, bearingDeg, glideMs } : null,

@@ -29,12 +29,8 @@ const ARROWS: Record<Exclude<InstructionType, 'stop' | 'arrive'>, Arrow> = {
     faint: 'M22 35 q0 -5 -3 -9 L9 12',
   },
   uturn: { shaft: 'M11 44 V18 a11 11 0 0 1 22 0 V28', head: [33, 28, 180] },
-  // The exit's direction is not known, so the arrow only shows the way round.
-  roundabout: {
-    shaft: 'M25 45 V37 A15 15 0 1 0 12 14.5',
-    head: [11.5, 16, 200],
-    faint: 'M10 22 A15 15 0 0 0 25 37',
-  },
+  // A third of the road sign. The exit's direction is not known, so no arrow may seem to point at one.
+  roundabout: { shaft: 'M24 42.5 A18.5 18.5 0 0 0 41.4 30.3', head: [41.4, 30.3, 12] },
 };
 
 interface TurnIconProps {
@@ -53,6 +49,7 @@ export const TurnIcon = memo(function TurnIcon({
   if (type === 'stop') return <Icon name="map-marker" size={size} color={color} />;
   if (type === 'arrive') return <Icon name="flag-checkered" size={size} color={color} />;
   const { shaft, head, faint } = ARROWS[type];
+  const isRing = type === 'roundabout';
   const isMirrored = type === 'left' || side === 'left' || (type === 'uturn' && side === null);
   return (
     <View aria-hidden>
@@ -61,25 +58,27 @@ export const TurnIcon = memo(function TurnIcon({
           transform={isMirrored ? 'translate(48 0) scale(-1 1)' : undefined}
           fill="none"
           stroke={ink}
-          strokeWidth={type === 'roundabout' ? 5 : 6.5}
+          strokeWidth={isRing ? 4.5 : 6.5}
           strokeLinecap="round"
           strokeLinejoin="round"
         >
           {faint ? <Path d={faint} opacity={0.35} /> : null}
-          <Path d={shaft} />
-          <Path
-            d={HEAD}
-            fill={ink}
-            strokeWidth={2.5}
-            transform={`translate(${head[0]} ${head[1]}) rotate(${head[2]}) scale(${type === 'roundabout' ? 0.75 : 1})`}
-          />
+          {(isRing ? [0, 120, 240] : [0]).map((turnDeg) => (
+            <G key={turnDeg} transform={`rotate(${turnDeg} 24 24)`}>
+              <Path d={shaft} />
+              <Path
+                d={HEAD}
+                fill={ink}
+                strokeWidth={2.5}
+                transform={`translate(${head[0]} ${head[1]}) rotate(${head[2]}) scale(${isRing ? 0.58 : 1})`}
+              />
+            </G>
+          ))}
         </G>
       </Svg>
-      {type === 'roundabout' && exit ? (
-        <View
-          style={[styles.centre, { paddingBottom: size / 12, left: (size / 24) * (isMirrored ? -1 : 1) }]}
-        >
-          <Text allowFontScaling={false} style={[styles.exit, { color: ink, fontSize: size * 0.38 }]}>
+      {isRing && exit ? (
+        <View style={styles.centre}>
+          <Text allowFontScaling={false} style={[styles.exit, { color: ink, fontSize: size * 0.48 }]}>
             {exit}
           </Text>
         </View>

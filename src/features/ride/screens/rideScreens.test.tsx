@@ -131,6 +131,28 @@ test('the screen shows the next two turns, the figures and the waypoint, then th
   expect(screen.getByLabelText('Off route, Route is to your left, 60 m')).toBeVisible();
 });
 
+test('a fix draws only the figures that it changes', async () => {
+  await start();
+  await rideEast(0, 100);
+  const drawn = () =>
+    [/^Speed/, /left$/, /^Old mill/, /^Ride menu/].flatMap((name) =>
+      screen.getAllByLabelText(name).map(({ props }) => props),
+    );
+  const before = drawn();
+  await rideEast(100, 110);
+  const redrawn = drawn().filter((props) => !before.includes(props));
+  expect(redrawn.map((props) => props['aria-label'])).toEqual(['890\u00a0m, Turn left']);
+});
+
+test('notices take turns, and each gets its time on screen', async () => {
+  gps.allows.always = false;
+  await start();
+  await settled(() => useRide.setState({ isJournalFailing: true }));
+  expect(screen.getByText(/cannot be stored just now/)).toBeVisible();
+  await settled(() => jest.advanceTimersByTime(25_000));
+  expect(screen.getByText(/only in the foreground/)).toBeVisible();
+});
+
 test('18a: with the screen off the map does no work, and after Stop no wake lock is left', async () => {
   await start();
   await rideEast(0, 20);

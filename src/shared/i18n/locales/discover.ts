@@ -16,6 +16,7 @@ export const en = {
   noWays: 'The map data has no ways for it.',
   network: 'It is a network of paths, with no single line to follow.',
   tooLarge: 'It has too many parts to load at once. Choose one of its stages.',
+  extent: 'How much to ride',
   whole: 'Whole route',
   stage: 'Stage',
   reverse: 'Reverse',
@@ -49,6 +50,7 @@ export const de: typeof en = {
   noWays: 'Die Kartendaten enthalten keine Wege für sie.',
   network: 'Sie ist ein Wegenetz ohne durchgehende Linie.',
   tooLarge: 'Sie hat zu viele Teile, um sie auf einmal zu laden. Wähle eine ihrer Etappen.',
+  extent: 'Umfang der Fahrt',
   whole: 'Ganze Route',
   stage: 'Etappe',
   reverse: 'Umkehren',
@@ -61,5 +63,5 @@ export const de: typeof en = {
   gaps: 'Lücken in der kartierten Route: {{gaps}}. Sie sind gepunktet; such dir dort selbst einen Weg.',
   leftOut: '{{distance}} Nebenstrecken sind ausgelassen.',
   wrongWay: '{{distance}} sind nur für die Gegenrichtung ausgeschildert. Achte auf Einbahnstraßen.',
-  follow: 'Route folgen ({{distance}})',
+  follow: 'Folgen ({{distance}})',
 };

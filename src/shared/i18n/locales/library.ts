@@ -49,7 +49,7 @@ export const en = {
 };
 
 export const de: typeof en = {
-  title: 'Routen',
+  title: 'Bibliothek',
   count_one: '{{count}} gespeicherte Route',
   count_other: '{{count}} gespeicherte Routen',
   empty: 'Keine gespeicherten Routen',
