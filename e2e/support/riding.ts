@@ -18,8 +18,8 @@ export function gpxOf(name, runs, waypoints = []) {
   return { name: 'ride.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(xml) };
 }
 
-/** Software rendering takes most of a test's time, so the map draws nothing from a fix until `showMap`. */
-function drawOnRequest() {
+function paintOnRequest(isMapDark) {
+  window.isMapDark = isMapDark;
   const { prototype } = WebGL2RenderingContext;
   for (const name of ['drawElements', 'drawArrays', 'clear']) {
     const draw = prototype[name];
@@ -28,6 +28,9 @@ function drawOnRequest() {
     };
   }
 }
+
+/** Painting maps in software takes most of a test's time. Only the full run of looks has them in its pictures. */
+export const spareMapPainting = (page) => page.addInitScript(paintOnRequest, !process.env.ALL_LOOKS);
 
 function noteFixes() {
   const watch = navigator.geolocation.watchPosition.bind(navigator.geolocation);
@@ -54,20 +57,17 @@ function heardFix(lat) {
 export async function riderOn(app, page) {
   // Taking over the clock of an open page would set its running animations back in time.
   await page.clock.install();
-  await page.addInitScript(drawOnRequest);
+  await spareMapPainting(page);
   await page.addInitScript(noteFixes);
   let nowMs = 0;
   const rider = {
-    async wait(seconds) {
-      nowMs = Math.max(nowMs + 1000 * seconds, (await page.evaluate(() => Date.now())) + 1000);
-      await page.clock.setSystemTime(nowMs);
-    },
     async report(fix, afterS = STEP_M / SPEED_MPS) {
-      await rider.wait(afterS);
+      nowMs = Math.max(nowMs + 1000 * afterS, (await page.evaluate(() => Date.now())) + 1000);
+      await page.clock.setSystemTime(nowMs);
       await app.moveTo({ speedMps: SPEED_MPS, ...fix });
       await page.evaluate(heardFix, fix.lat);
     },
-    /** Draws the map where it comes to rest, for a picture. */
+    /** After a fix the map is not painted. This paints it where it comes to rest. */
     showMap: () =>
       page
         .getByTestId('map')
