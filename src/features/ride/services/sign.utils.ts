@@ -5,6 +5,8 @@ import type { RideGlance } from '@shared/ports';
 import type { RideView } from './rideRunner.types';
 import { directionText, instructionText } from './spokenText';
 
+const TITLES = { left: 'ride.offRoute', away: 'ride.toRoute', gap: 'ride.inGap' } as const;
+
 /** The one thing that the rider must know now. The screen and the lock screen both show it. */
 export type Sign =
   | { kind: 'turn'; instruction: Instruction; distance: Quantity }
@@ -21,7 +23,7 @@ export function signOf(view: RideView, units: Units): Sign {
   if (wayBack) {
     return {
       kind: 'offRoute',
-      title: t(wayBack.cause === 'gap' ? 'ride.inGap' : 'ride.offRoute'),
+      title: t(TITLES[wayBack.cause]),
       distance: distanceQuantity(wayBack.distanceM, units),
       direction: t('ride.routeLies', { direction: directionText(wayBack.bearingDeg, rider.courseDeg) }),
       turnDeg: wayBack.bearingDeg - (rider.courseDeg ?? 0),
