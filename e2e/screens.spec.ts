@@ -30,6 +30,8 @@ for (const look of LOOKS)
 
       await app.tab(t('home.tabs.Settings'));
       await page.getByRole('radio', { name: t('settings.imperial') }).click();
+      await app.tap(t('settings.farther', { cue: t('settings.cue.first') }));
+      await expect(app.text(/^1.675\sft$/)).toBeVisible();
       await audit('settings');
       await app.tap(starting(t('settings.about.title')));
       await expect(app.text(t('settings.about.attention'))).toBeVisible();

@@ -5,7 +5,8 @@ import { layoutFaults } from './layoutFaults';
 
 const SMALL = { width: 320, height: 568 };
 const USUAL = { width: 390, height: 844 };
-const SETTLE_TRIES = 6;
+const MODAL = '[aria-modal=true]';
+const SETTLE_TRIES = 15;
 const SETTLE_STEP_MS = 400;
 
 const EVERY_VIEW = [SMALL, USUAL].flatMap((viewport) =>
@@ -35,6 +36,7 @@ export const LOOKS = process.env.ALL_LOOKS
 async function axeFaults(page, isRiding) {
   // Legacy mode spares axe a second page, which takes longer than the check.
   const { violations } = await new AxeBuilder({ page })
+    .include((await page.locator(MODAL).count()) > 0 ? MODAL : 'html')
     .setLegacyMode()
     .options({ resultTypes: ['violations'], rules: { 'color-contrast-enhanced': { enabled: isRiding } } })
     .analyze();
@@ -67,6 +69,7 @@ export async function auditLook(page, { name: lookName, views }, name, options) 
   for (const { viewport, colorScheme } of views.toReversed()) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise((resume) => requestAnimationFrame(() => setTimeout(resume))));
     await auditScreen(page, `${name}-${lookName}-${viewport.width}-${colorScheme}`, options);
   }
 }

@@ -13,6 +13,9 @@ export function layoutFaults({ targetPx, mayTruncate }) {
     !node.closest('[aria-hidden=true], .maplibregl-map');
   const scrolls = (node, axis) => /auto|scroll/.test(getComputedStyle(node)[`overflow${axis}`]);
 
+  const toastFramedBy = (node) =>
+    !node?.querySelector('[data-testid=map], [role=heading]') && node?.querySelector('[data-testid=toast]');
+
   function whileInView(node, look) {
     const scrollers = ancestorsOf(node).map((box) => [box, box.scrollLeft, box.scrollTop]);
     const { x, y, width, height } = node.getBoundingClientRect();
@@ -39,7 +42,7 @@ export function layoutFaults({ targetPx, mayTruncate }) {
       const hits = spots.map(([across, down]) =>
         document.elementFromPoint(x + across * width, y + down * height),
       );
-      const overlay = hits.map((hit) => hit?.closest(OVERLAYS)).find(Boolean);
+      const overlay = hits.map((hit) => hit?.closest(OVERLAYS) ?? toastFramedBy(hit)).find(Boolean);
       if (overlay && !overlay.contains(control)) return;
       if (Math.min(width, height) < targetPx - 0.5)
         faults.push(`target of ${Math.round(width)} x ${Math.round(height)}: ${name}`);

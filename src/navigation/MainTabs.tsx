@@ -15,11 +15,11 @@ import { ScreenGuard } from './ScreenGuard';
 
 const BAR_HEIGHT = 60;
 
-const ICONS: Record<keyof TabParamList, IconName> = {
-  Map: 'map-outline',
-  Library: 'bookmark-multiple-outline',
-  History: 'history',
-  Settings: 'cog-outline',
+const ICONS: Record<keyof TabParamList, { idle: IconName; focused: IconName }> = {
+  Map: { idle: 'map-outline', focused: 'map' },
+  Library: { idle: 'bookmark-multiple-outline', focused: 'bookmark-multiple' },
+  History: { idle: 'clock-outline', focused: 'clock' },
+  Settings: { idle: 'cog-outline', focused: 'cog' },
 };
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -41,7 +41,9 @@ export function MainTabs(): ReactElement {
         tabBarAccessibilityLabel: t(`home.tabs.${name}`),
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarLabelPosition: 'below-icon',
-        tabBarIcon: ({ focused }) => <Icon name={ICONS[name]} color={focused ? 'primary' : 'textMuted'} />,
+        tabBarIcon: ({ focused }) => (
+          <Icon name={ICONS[name][focused ? 'focused' : 'idle']} color={focused ? 'primary' : 'textMuted'} />
+        ),
         tabBarLabel: ({ focused, children }) => (
           <Text variant="caption" color={focused ? 'primary' : 'textMuted'} maxScale={1.3} numberOfLines={1}>
             {children}

@@ -1,5 +1,5 @@
 import { boundsOf, padBounds } from '@core/geometry';
-import type { Bounds, LatLon } from '@core/model';
+import { type Bounds, type LatLon, METRES_PER_MILE } from '@core/model';
 
 /** International, national, regional, local. */
 const NETWORK_LEVELS = ['icn', 'ncn', 'rcn', 'lcn'] as const;
@@ -25,7 +25,7 @@ type Tags = Readonly<Record<string, string | undefined>>;
 function statedLengthM(text = ''): number {
   const ungrouped = text.replace(/,(\d{3})\b/, '$1');
   const [, figure, unit] = /^\D*(\d+(?:[.,]\d+)?)\s*(mi|m\b)?/i.exec(ungrouped) ?? [];
-  const metresPerUnit = { mi: 1609.344, m: 1 }[unit?.toLowerCase()] ?? 1000;
+  const metresPerUnit = { mi: METRES_PER_MILE, m: 1 }[unit?.toLowerCase()] ?? 1000;
   return Number(figure?.replace(',', '.')) * metresPerUnit;
 }
 

@@ -4,3 +4,4 @@ export * from './ride.types';
 export * from './route.types';
 export * from './rules';
 export * from './settings.types';
+export * from './units';

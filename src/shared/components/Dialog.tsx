@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, shadow, space, target, themedStyles, useHasLargeText } from '@shared/design';
+import { radius, shadow, SHORT_WINDOW, space, target, themedStyles, useHasLargeText } from '@shared/design';
 import { t } from '@shared/i18n';
 
 import { Button, type ButtonVariant } from './Button';
@@ -41,6 +41,7 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
+  const isTight = useWindowDimensions().height < SHORT_WINDOW || hasLargeText;
   return (
     <Modal
       transparent
@@ -53,7 +54,7 @@ export function Dialog({
         <View
           style={[
             styles.dialog,
-            hasLargeText && styles.tight,
+            isTight && styles.tight,
             { marginTop: top + space.lg, marginBottom: bottom + space.lg },
           ]}
         >
@@ -64,7 +65,7 @@ export function Dialog({
             persistentScrollbar
             tabIndex={0}
           >
-            {icon && !hasLargeText ? (
+            {icon && !isTight ? (
               <View style={styles.circle}>
                 <Icon name={icon} size={28} color="primary" />
               </View>

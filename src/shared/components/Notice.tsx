@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type PaletteColor, radius, space, target, useHasLargeText, usePalette } from '@shared/design';
 
+import { announce } from './announce';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,6 +31,9 @@ interface NoticeProps {
 export function Notice({ text, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const palette = usePalette();
   const { ground, ink, icon: toneIcon } = TONES[tone];
+  useEffect(() => {
+    if (tone === 'error') announce(text);
+  }, [tone, text]);
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: palette[ground] }]}>
       <View style={styles.message}>
@@ -47,12 +51,12 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderRadius: radius.md },
   message: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     padding: space.md,
   },
-  action: { minHeight: target.riding },
+  action: { minHeight: target.riding, paddingHorizontal: space.md },
   text: { flex: 1 },
 });

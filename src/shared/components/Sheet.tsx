@@ -138,7 +138,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.outline,
   },
   edge: { position: 'absolute', right: 0, bottom: 0, left: 0 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   list: { flex: 1 },
   body: { gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -1,11 +1,12 @@
 import { createRef, type ReactElement } from 'react';
-import { AccessibilityInfo, Dimensions, Platform, useWindowDimensions, View } from 'react-native';
+import { Dimensions, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastHost from 'react-native-toast-notifications';
 
 import { radius, space, target, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
+import { announce } from './announce';
 import { IconButton } from './IconButton';
 import type { Action } from './Notice';
 import { Text } from './Text';
@@ -28,8 +29,7 @@ export const hideToast = (): void => host.current?.hideAll();
 /** Replaces the toast that is showing. */
 export function showToast(text: string, options: ToastOptions = {}): void {
   hideToast();
-  // VoiceOver has no live regions.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  announce(text);
   host.current?.show(text, { duration: options.isError ? 0 : SHOWN_MS, data: options });
 }
 

@@ -3,3 +3,4 @@ export * from './palette';
 export * from './paper';
 export * from './theme';
 export * from './tokens';
+export * from './useIsDark';

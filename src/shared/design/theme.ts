@@ -1,10 +1,9 @@
-import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, type TextStyle, useWindowDimensions } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './palette';
 import { textScale } from './textScale';
 import { typeScale, type TypeVariant } from './tokens';
-
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
+import { useIsDark } from './useIsDark';
 
 export const usePalette = (): Palette => (useIsDark() ? darkPalette : lightPalette);
 

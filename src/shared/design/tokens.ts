@@ -4,6 +4,9 @@ export const radius = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 } as const;
 
 export const target = { normal: 48, riding: 56 } as const;
 
+/** Below this height a screen has no room to spare. */
+export const SHORT_WINDOW = 700;
+
 export const shadow = {
   card: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.1)' },
   floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.2)' },

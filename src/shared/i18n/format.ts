@@ -1,9 +1,6 @@
-import { PROFILES, type Units } from '@core/model';
+import { METRES_PER_FOOT, METRES_PER_MILE, PROFILES, type Units } from '@core/model';
 
 import { locale, t } from './i18n';
-
-export const METRES_PER_MILE = 1609.344;
-export const METRES_PER_FOOT = 0.3048;
 
 /** A figure and its unit, apart so that a display can set them in different sizes. */
 export interface Quantity {
@@ -60,6 +57,7 @@ export const temperatureQuantity = (celsius: number, units: Units): Quantity =>
 export function durationText(seconds: number): string {
   const minutes = Math.round(seconds / 60);
   if (minutes < 60) return t('common.minutes', { minutes });
+  if (minutes >= 24 * 60) return t('common.hours', { hours: numberText(minutes / 60) });
   return t('common.hoursMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 

@@ -34,6 +34,7 @@ test.each([
 test('rounding leaves neither "-0" nor "60 min"', () => {
   expect(heightQuantity(-0.2, 'metric').value).toBe('0');
   expect(durationText(7190)).toBe('2 h 0 min');
+  expect(durationText(383.55 * 3600)).toBe('384 h');
 });
 
 test("the first of the device's languages that the app speaks is taken", () => {

@@ -1,5 +1,5 @@
-import type { Units } from '@core/model';
-import { METRES_PER_FOOT, METRES_PER_MILE, numberText, quantityText } from '@shared/i18n';
+import { METRES_PER_FOOT, METRES_PER_MILE, type Units } from '@core/model';
+import { numberText, quantityText } from '@shared/i18n';
 
 export interface Tick {
   atM: number;

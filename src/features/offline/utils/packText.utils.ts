@@ -1,6 +1,6 @@
-import { OFFLINE_PACK, type Units } from '@core/model';
+import { METRES_PER_MILE, OFFLINE_PACK, type Units } from '@core/model';
 import { bytesOf, type OfflinePack, reachOf } from '@core/offline';
-import { megabytesText, METRES_PER_MILE, numberText, t } from '@shared/i18n';
+import { megabytesText, numberText, t } from '@shared/i18n';
 
 export const limitText = (): string => megabytesText(OFFLINE_PACK.maxBytes);
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ROUND_TRIP } from '@core/model';
+import { METRES_PER_MILE, ROUND_TRIP } from '@core/model';
 import { usePreferences } from '@features/preferences';
 import { Card, Segments, SwitchRow } from '@shared/components';
 import { space } from '@shared/design';
-import { METRES_PER_MILE, numberText, quantityText, t } from '@shared/i18n';
+import { numberText, quantityText, t } from '@shared/i18n';
 
 import { changeDraft, useDraft } from '../store/draftStore';
 

@@ -1,6 +1,6 @@
 import { turnBetween } from '@core/geometry';
-import type { Instruction, Units } from '@core/model';
-import { METRES_PER_FOOT, METRES_PER_MILE, numberText, t } from '@shared/i18n';
+import { type Instruction, METRES_PER_FOOT, METRES_PER_MILE, type Units } from '@core/model';
+import { numberText, t } from '@shared/i18n';
 
 const NOW_WITHIN_M = 15;
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;

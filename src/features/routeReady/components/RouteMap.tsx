@@ -8,12 +8,12 @@ import { type MapCamera, MapCanvas } from '@features/map';
 import { usePlacePins } from '@features/pois';
 import { selectVariant, useOffer } from '@features/routing';
 import { type useRouteWeather, windLines } from '@features/weather';
+import { SHORT_WINDOW } from '@shared/design';
 
 import { useMapFocus } from '../store/mapFocusStore';
 
 /** A short screen keeps more of its height for the figures. */
-const SHARE_OF_WINDOW = { usual: 0.34, short: 0.28 };
-const SHORT_WINDOW = 700;
+const SHARE_OF_WINDOW = { usual: 0.34, short: 0.3 };
 
 interface RouteMapProps {
   route: Route;

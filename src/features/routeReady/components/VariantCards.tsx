@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import type { Variant } from '@core/model';
 import { useMeasures } from '@features/preferences';
 import { loopDirectionText, selectVariant, useOffer } from '@features/routing';
-import { Busy, Notice, Text, Touchable, Wrap } from '@shared/components';
-import { radius, space, themedStyles, useTextScale } from '@shared/design';
+import { Notice, Text, Touchable, Wrap } from '@shared/components';
+import { radius, space, themedStyles, usePalette, useTextScale } from '@shared/design';
 import { durationText, t } from '@shared/i18n';
 
 /** The screen's width that three cards need at the normal text size. */
 const ROW_WIDTH = 300;
+const MOST_VARIANTS = 3;
 const MAX_SCALE = 1.5;
 
 interface VariantCardProps {
   variant: Variant;
   isSelected: boolean;
+  isWide: boolean;
 }
 
-function VariantCard({ variant: { key, route, bearingDeg }, isSelected }: VariantCardProps): ReactElement {
+function VariantCard({
+  variant: { key, route, bearingDeg },
+  isSelected,
+  isWide,
+}: VariantCardProps): ReactElement {
   const styles = useStyles();
   const measures = useMeasures();
-  const isWide = useWindowDimensions().width < ROW_WIDTH * useTextScale();
   const heading = bearingDeg === undefined ? '' : loopDirectionText(route);
   const distance = measures.distance(route.distanceM);
   const gain = route.hasElevation ? `↑\u00a0${measures.height(route.gainM)}` : t('common.noElevation');
@@ -62,14 +67,35 @@ function VariantCard({ variant: { key, route, bearingDeg }, isSelected }: Varian
 export function VariantCards(): ReactElement {
   const styles = useStyles();
   const { variants, selectedKey, isSearching, notice } = useOffer();
+  const palette = usePalette();
+  const isWide = useWindowDimensions().width < ROW_WIDTH * useTextScale();
+  const awaited = isSearching ? MOST_VARIANTS - variants.length : 0;
   return (
     <>
       <Wrap role="radiogroup" aria-label={t('routeReady.title')} style={styles.cards}>
         {variants.map((variant) => (
-          <VariantCard key={variant.key} variant={variant} isSelected={variant.key === selectedKey} />
+          <VariantCard
+            key={variant.key}
+            variant={variant}
+            isSelected={variant.key === selectedKey}
+            isWide={isWide}
+          />
         ))}
+        {/* It holds the room of those to come, so that nothing moves under the rider's finger. */}
+        {awaited > 0 ? (
+          <View style={[styles.card, styles.awaited, { flexGrow: awaited }, isWide && styles.wide]}>
+            <ActivityIndicator color={palette.primary} aria-hidden />
+            <Text
+              variant="caption"
+              color="textMuted"
+              maxScale={MAX_SCALE}
+              style={isWide ? styles.beside : styles.centred}
+            >
+              {t('routeReady.searching')}
+            </Text>
+          </View>
+        ) : null}
       </Wrap>
-      {isSearching ? <Busy text={t('routeReady.searching')} /> : null}
       {notice ? <Notice text={notice} /> : null}
     </>
   );
@@ -89,6 +115,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.surface,
   },
   wide: { flexBasis: '100%', flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
+  awaited: { justifyContent: 'center', borderStyle: 'dashed', backgroundColor: palette.page },
   below: { alignItems: 'center' },
   beside: { flex: 1 },
   centred: { textAlign: 'center' },

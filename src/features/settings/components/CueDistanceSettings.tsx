@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { CUES, type Settings } from '@core/model';
+import { CUES, METRES_PER_FOOT, type Settings } from '@core/model';
 import { usePreferences } from '@features/preferences';
 import { Card, StepSlider } from '@shared/components';
-import { METRES_PER_FOOT, numberText, quantityText, t } from '@shared/i18n';
+import { numberText, quantityText, t } from '@shared/i18n';
 
 import { applySetting } from '../services/settings.service';
 

@@ -28,7 +28,7 @@ export const de: typeof en = {
   search: 'Wohin?',
   plan: 'Planen',
   locate: 'Meinen Standort zeigen',
-  emptyHint: 'Planen, importieren oder Demo testen',
+  emptyHint: 'Planen, importieren oder Demo',
   importGpx: 'GPX importieren',
   discover: 'Routen entdecken',
   demo: 'Demoroute',

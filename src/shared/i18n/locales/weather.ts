@@ -18,7 +18,7 @@ export const en = {
 
 export const de: typeof en = {
   title: 'Wetter',
-  aheadTitle: 'Wetter auf der Strecke',
+  aheadTitle: 'Wetter voraus',
   loading: 'Vorhersage wird geladen',
   unavailable: 'Wetter nicht verfügbar',
   offline: 'Wetter nicht verfügbar. Du bist offline.',
