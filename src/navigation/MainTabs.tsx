@@ -11,6 +11,7 @@ import { Icon, type IconName, Text } from '@shared/components';
 import type { TabParamList } from '@shared/config';
 import { t } from '@shared/i18n';
 
+import { Page } from './Page';
 import { ScreenGuard } from './ScreenGuard';
 
 const BAR_HEIGHT = 60;
@@ -34,7 +35,11 @@ export function MainTabs(): ReactElement {
           <BottomTabBar {...bar} />
         </>
       )}
-      screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+      screenLayout={({ children }) => (
+        <Page>
+          <ScreenGuard>{children}</ScreenGuard>
+        </Page>
+      )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`home.tabs.${name}`),

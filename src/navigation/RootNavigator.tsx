@@ -14,9 +14,9 @@ import { useIsDark, usePalette } from '@shared/design';
 
 import { listenToOutside } from './incoming';
 import { MainTabs } from './MainTabs';
+import { STACK_OPTIONS, Page } from './Page';
 import { ScreenGuard } from './ScreenGuard';
 import { ScreenStatusBar } from './ScreenStatusBar';
-import { PAGE_OPTIONS, StackPage } from './StackPage';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -35,11 +35,11 @@ export function RootNavigator(): ReactElement {
     >
       <ScreenStatusBar />
       <Stack.Navigator
-        screenOptions={{ ...PAGE_OPTIONS, headerShown: false }}
+        screenOptions={{ ...STACK_OPTIONS, headerShown: false }}
         screenLayout={({ children }) => (
-          <StackPage>
+          <Page>
             <ScreenGuard>{children}</ScreenGuard>
-          </StackPage>
+          </Page>
         )}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />

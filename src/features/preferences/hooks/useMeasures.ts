@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 
 import type { Units } from '@core/model';
 import {
@@ -29,7 +29,12 @@ export const measuresIn = (units: Units): Measures => ({
 
 /** Writes figures in the rider's units. */
 export function useMeasures(): Measures {
-  // Every open screen follows a change, which the control that made it should not wait for.
-  const units = useDeferredValue(usePreferences((settings) => settings.units));
+  const [units, setUnits] = useState(usePreferences.getState().units);
+  useEffect(() => {
+    // Every row of every open list follows a change, which the control that made it should not wait for.
+    const follow = (): void => startTransition(() => setUnits(usePreferences.getState().units));
+    follow();
+    return usePreferences.subscribe(follow);
+  }, []);
   return useMemo(() => measuresIn(units), [units]);
 }

@@ -16,7 +16,8 @@ const SCALES = {
 };
 
 export function CueDistanceSettings(): ReactElement {
-  const { units, cueDistancesM } = usePreferences();
+  const units = usePreferences((settings) => settings.units);
+  const cueDistancesM = usePreferences((settings) => settings.cueDistancesM);
   const { unit, unitM, step } = SCALES[units];
   const onScale = (metres: number): number => step * Math.round(metres / unitM / step);
   const handleChange = (index: number, value: number): void => {

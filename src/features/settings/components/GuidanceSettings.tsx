@@ -7,7 +7,8 @@ import { t } from '@shared/i18n';
 import { applySetting } from '../services/settings.service';
 
 export function GuidanceSettings(): ReactElement {
-  const { voice, haptics } = usePreferences();
+  const voice = usePreferences((settings) => settings.voice);
+  const haptics = usePreferences((settings) => settings.haptics);
   return (
     <RowGroup title={t('settings.guidance')}>
       <SwitchRow

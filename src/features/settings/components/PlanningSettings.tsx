@@ -10,7 +10,8 @@ import { applySetting } from '../services/settings.service';
 const UNITS = ['metric', 'imperial'] as const;
 
 export function PlanningSettings(): ReactElement {
-  const { units, defaultProfile } = usePreferences();
+  const units = usePreferences((settings) => settings.units);
+  const defaultProfile = usePreferences((settings) => settings.defaultProfile);
   return (
     <>
       <Card title={t('settings.units')}>

@@ -8,7 +8,8 @@ import { t } from '@shared/i18n';
 import { applySetting, switchHealth } from '../services/settings.service';
 
 export function RideSettings(): ReactElement {
-  const { medals, health } = usePreferences();
+  const medals = usePreferences((settings) => settings.medals);
+  const health = usePreferences((settings) => settings.health);
   const isHealthAvailable = useHealthAvailable();
   return (
     <RowGroup title={t('settings.rides')}>

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 
 /** A phone's stack keeps a covered screen as it is. */
-export const StackPage = Fragment;
+export const Page = Fragment;
 
-export const PAGE_OPTIONS = {};
+export const STACK_OPTIONS = {};

@@ -3,9 +3,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 /**
  * The browser's stack would take a covered screen out of the layout. Its map would then resize twice, and its
- * list would take all rows to have no height and draw every one. This hides it and keeps its layout.
+ * list would take all rows to have no height and draw every one. Tabs would be painted beneath each other.
+ * This hides a screen that is not in front, and keeps its layout.
  */
-export function StackPage({ children }: PropsWithChildren): ReactElement {
+export function Page({ children }: PropsWithChildren): ReactElement {
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
   return (
     <div
@@ -16,4 +17,4 @@ export function StackPage({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export const PAGE_OPTIONS = { presentation: 'transparentModal' };
+export const STACK_OPTIONS = { presentation: 'transparentModal' };
