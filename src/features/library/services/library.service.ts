@@ -48,12 +48,20 @@ export const storeCues = (route: Route): Promise<unknown> =>
 export const shareRoute = (route: Route): Promise<boolean> =>
   attempt(t('library.couldNotShare'), () => exportRoute(route));
 
+let openingId: string | undefined;
+
+const screenInFront = (): string | undefined =>
+  rootNavigation.isReady() ? rootNavigation.getCurrentRoute()?.key : undefined;
+
+/** A long tour takes seconds. It is not shown if the rider has meanwhile tapped another or left the screen. */
 export const openSavedRoute = (id: string): Promise<boolean> =>
   attempt(t('library.couldNotOpen'), async () => {
+    openingId = id;
+    const screen = screenInFront();
     const route = await savedRoutes.open(id);
     // In slices, or the first component that needs a long tour's distances would measure it in one go.
     await runInSlices(measure(route));
-    showRoute(route);
+    if (openingId === id && screenInFront() === screen) showRoute(route);
   });
 
 export const shareSavedRoute = (id: string): Promise<boolean> =>

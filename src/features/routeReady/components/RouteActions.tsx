@@ -7,6 +7,7 @@ import { editRoute } from '@features/planner';
 import { ListRow, RowGroup } from '@shared/components';
 import { t } from '@shared/i18n';
 
+import { WorkingRow } from './WorkingRow';
 import { setOff } from '../services/setOff.service';
 import { reverseOffered } from '../store/routeEditStore';
 
@@ -22,24 +23,16 @@ export const RouteActions = memo(function RouteActions({ route }: RouteActionsPr
   };
   return (
     <RowGroup>
-      <ListRow
+      <WorkingRow
         icon="play-circle-outline"
         title={t('routeReady.preview')}
-        onPress={() => void setOff(route, true)}
+        work={() => setOff(route, true)}
       />
-      <ListRow
-        icon="swap-vertical"
-        title={t('routeReady.reverse')}
-        onPress={() => void reverseOffered(route)}
-      />
+      <WorkingRow icon="swap-vertical" title={t('routeReady.reverse')} work={() => reverseOffered(route)} />
       {route.source === 'planned' ? (
         <ListRow icon="pencil-outline" title={t('routeReady.edit')} onPress={handleEdit} />
       ) : null}
-      <ListRow
-        icon="share-variant-outline"
-        title={t('routeReady.share')}
-        onPress={() => void shareRoute(route)}
-      />
+      <WorkingRow icon="share-variant-outline" title={t('routeReady.share')} work={() => shareRoute(route)} />
     </RowGroup>
   );
 });
