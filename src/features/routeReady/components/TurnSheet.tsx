@@ -23,6 +23,7 @@ export function TurnSheet({ route, onClose }: TurnSheetProps): ReactElement {
     <Sheet title={t('routeReady.turns')} heightPct={56} holdsList onClose={onClose}>
       <BottomSheetFlatList
         data={route.instructions}
+        windowSize={5}
         contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }}
         renderItem={({ item }: { item: Instruction }) => (
           <ListRow
