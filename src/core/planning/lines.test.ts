@@ -59,6 +59,7 @@ describe('spurs', () => {
   });
 
   test.each([
+    ['a long narrow lobe', '0,0 0,4000 4000,4000 9000,4000 9000,4200 4000,4000 4000,0 0,0'],
     ['the only road to a narrow loop', '0,0 0,3000 0,12000 300,12000 300,3000 0,3000 0,0'],
     [
       'both halves of a figure of eight',
@@ -106,6 +107,11 @@ test.each([
     70,
   );
   expect(finish(isNearDuplicate(other, [path(corners('0,0 10000,0'), 50)]))).toBe(isDuplicate);
+});
+
+test('an alternative that only adds a detour is a near-duplicate too', () => {
+  const detour = path(corners('0,0 5000,0 5000,1500 5500,1500 5500,0 10000,0'));
+  expect(finish(isNearDuplicate(detour, [path(corners('0,0 10000,0'))]))).toBe(true);
 });
 
 describe('loops from the roads of several replies', () => {

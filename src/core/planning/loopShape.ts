@@ -3,7 +3,7 @@ import type { LatLon, Path } from '@core/model';
 
 const HEADING_POINTS = 24;
 /** Enough to hold a router to the roads of a known loop. */
-const SHAPING_POINTS = 10;
+const SHAPING_POINTS = 48;
 
 /** Evenly spread between the ends of a loop. */
 export function pointsAround(loop: Path, count = SHAPING_POINTS): LatLon[] {

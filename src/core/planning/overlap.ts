@@ -6,6 +6,7 @@ const SAMPLES = 400;
 const SAME_ROAD_M = 20;
 const SPUR = { lengthM: 50, widthM: 15 };
 
+/** Whether most of a line lies on one of the others, or most of one of them on it. */
 export function* isNearDuplicate(candidate: Path, others: readonly Path[]): Job<boolean> {
   const line = lineOf(candidate);
   for (const other of others.map(lineOf)) {
@@ -15,7 +16,8 @@ export function* isNearDuplicate(candidate: Path, others: readonly Path[]): Job<
       if (passesNear(other, place, SAME_ROAD_M).length > 0) shared++;
       yield;
     }
-    if (shared / SAMPLES >= ROUTING.duplicateShare) return true;
+    const sharedM = (line.lengthM * shared) / SAMPLES;
+    if (sharedM >= ROUTING.duplicateShare * Math.min(line.lengthM, other.lengthM)) return true;
   }
   return false;
 }

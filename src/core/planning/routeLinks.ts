@@ -32,7 +32,7 @@ const nearestProfile = (name: string): Profile | undefined =>
 
 /** The link in a text, which is often shared with some words around it. */
 export const linkIn = (text: string): string | undefined =>
-  /(?:^|[\s<("])((?:[a-z][a-z\d+.-]{0,30}:\/\/|www\.|[a-z\d.-]{1,60}\.[a-z]{2,6}\/)[^\s<>"]*|geo:.*)/i.exec(
+  /(?:^|[\s<("])((?:[a-z][a-z\d+.-]{0,30}:\/\/|www\.|[a-z\d.-]{1,60}\.[a-z]{2,3}\/)[^\s<>"]*|geo:.*)/i.exec(
     text.slice(0, MAX_LINK_LENGTH),
   )?.[1];
 
@@ -82,7 +82,7 @@ function readOpenStreetMap(fields: URLSearchParams): LinkPlace[] {
 }
 
 function readGeo(link: string): LinkPlace[] {
-  const [, path, query] = /^geo:\/*([^?;]*)[^?]*\??(.*)/i.exec(link) ?? [];
+  const [, path, query] = /^geo:\/*((?:,\s*|[^?;\s])*)[^?]*\??(.*)/i.exec(link) ?? [];
   const wanted = new URLSearchParams(query).get('q')?.trim() ?? '';
   const [, words = wanted, label] = /^([^(]*)\((.*)\)$/.exec(wanted) ?? [];
   const asked = positionOrWords(words);

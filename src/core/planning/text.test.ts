@@ -75,6 +75,7 @@ describe('route links', () => {
     [`${OSM}/directions?from=47.1%2C+9.5&to=St%C3%A4dtle+1`, [A, { query: 'Städtle 1' }]],
     ['http://osm.org/?mlat=47.1&mlon=9.5#map=17/1/2', [A]],
     ['geo:47.1,9.5', [A]],
+    ['Meet at geo:47.1, 9.5 at six', [A]],
     ['GEO:-47.3,-9.54,450;u=10?z=15', [C]],
     ['geo:0,0?q=47.2,9.52(Caf%C3%A9 (old))', [{ ...B, label: 'Café (old)' }]],
     ['geo:47.1,9.5?q=Bakery', [{ ...A, label: 'Bakery' }]],
@@ -114,12 +115,15 @@ describe('route links', () => {
     expect(() => readRouteLink(link)).toThrow(`planner.link.${reason}`);
   });
 
-  test.each(['St. Luzi-Strasse 3', 'Hauptstr.12/3', 'Frankfurt a.M./Oder', 'Geo Museum'])(
-    '"%s" is no link',
-    (text) => {
-      expect(linkIn(text)).toBeUndefined();
-    },
-  );
+  test.each([
+    'St. Luzi-Strasse 3',
+    'Hauptstr.12/3',
+    'Frankfurt a.M./Oder',
+    'Geo Museum',
+    'St.Gallen/Bruggen',
+  ])('"%s" is no link', (text) => {
+    expect(linkIn(text)).toBeUndefined();
+  });
 
   test('a damaged link gives places on the earth or a message', () => {
     const starts = fc.constantFrom(

@@ -66,11 +66,13 @@ export function* routeOfTrail(trail: Trail, replies: Reply[]): Job<Route> {
   return yield* assembleRoute({ ...replies[0].route, points, instructions });
 }
 
-/** A routed loop without the dead ends that lead to its shaping points. */
+const DEAD_END_ROUNDNESS = 0.005;
+
+/** A routed loop without the dead ends that lead to its shaping points. Its lobes stay, however narrow. */
 export function* cutSpurs(loop: Route): Job<Route> {
   const roads = new RoadCollection();
   yield* roads.add(loop);
   const { replies } = yield* roads.net();
-  const trail = withoutSpurs(replies[0].trail);
+  const trail = withoutSpurs(replies[0].trail, DEAD_END_ROUNDNESS);
   return trail.length > 0 ? yield* routeOfTrail(trail, replies) : loop;
 }

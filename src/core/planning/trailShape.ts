@@ -55,13 +55,13 @@ export function retracedShare(trail: Trail): number {
 }
 
 /** Leaves out each stretch that comes back to a junction and encloses next to nothing. */
-export function withoutSpurs(loop: Trail): Trail {
+export function withoutSpurs(loop: Trail, minRoundness = MIN_LOBE_ROUNDNESS): Trail {
   const start = loop[0].from.at;
   const loopM2 = Math.abs(total(loop, start, 'sweptM2'));
   const isSpur = (lobe: Trail): boolean =>
     // The loop itself also comes back to a junction, where it shares its first and last street.
     Math.abs(total(lobe, start, 'sweptM2')) <= loopM2 / 2 + 1 &&
-    (lengthOf(lobe) < MIN_LOBE_M || roundnessOf(lobe, start) < MIN_LOBE_ROUNDNESS);
+    (lengthOf(lobe) < MIN_LOBE_M || roundnessOf(lobe, start) < minRoundness);
 
   const kept: Trail = [];
   const departures = new Map<Junction, number>();

@@ -25,6 +25,8 @@ export interface RouteOptions {
   onRequest?: () => void;
   /** Hears of each route as it arrives. */
   onRoute?: (route: Route) => void;
+  /** Hears of the failure that leaves fewer routes than were asked for. */
+  onCutShort?: (error: unknown) => void;
 }
 
 export interface Router {

@@ -99,6 +99,7 @@ export async function distinctRoutes(
     }
   } catch (error) {
     if (routes.length === 0 || options.signal?.aborted) throw error;
+    options.onCutShort?.(error);
   }
   return routes;
 }

@@ -129,6 +129,18 @@ describe('round trips', () => {
   });
 });
 
+test('a service that fails after route A leaves it, with the cause', async () => {
+  const spy = answerFetchWith((request) =>
+    spy.mock.calls.length > 1 ? { status: 502, body: '' } : winding(1)(request),
+  );
+  const onVariant = jest.fn();
+  const request = { points: asRoutePoints([START, { ...at(5000, 0), label: '' }]), profile: 'trekking' };
+  expect(await findVariants(createBRouter(ROUTER), request, onVariant)).toMatch(
+    /^No further alternatives.*502/,
+  );
+  expect(onVariant.mock.calls).toMatchObject([[{ key: 'A' }]]);
+});
+
 test('the local router gives routes, stops and loops anywhere, and says that they are local', () =>
   fc.assert(
     fc.asyncProperty(
