@@ -1,3 +1,4 @@
+import { firstBeyond } from '@core/geometry';
 import { finish } from '@core/job';
 import type { Climb, Route } from '@core/model';
 
@@ -19,17 +20,9 @@ export const topOf = ({ startM, lengthM }: Climb): number => startM + lengthM;
 
 /** The climb that the rider is on, or else the next one. */
 export function climbAhead(route: Route, progressM: number): ClimbAhead | null {
-  const { climbs } = route;
-  let low = 0;
-  let high = climbs.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (topOf(climbs[middle]) > progressM) high = middle;
-    else low = middle + 1;
-  }
-  if (low === climbs.length) return null;
+  const climb = route.climbs.at(firstBeyond(route.climbs, progressM, topOf));
+  if (!climb) return null;
 
-  const climb = climbs[low];
   const topM = topOf(climb);
   const ahead = { climb, toFootM: Math.max(0, climb.startM - progressM), toTopM: topM - progressM };
   if (ahead.toFootM > 0) return { ...ahead, ascentLeftM: climb.ascentM, gradePct: climb.avgGradePct };

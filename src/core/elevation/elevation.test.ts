@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { finish } from '@core/job';
 import { assembleRoute } from '@core/route';
 import { at, through } from '@test/support/plane';
-import { gaussian } from '@tools/cues/noise';
+import { gaussian, seededRandom } from '@tools/measure/noise';
 
 import { categoryOf, climbAhead, climbsOf, gainOf, gainUpTo, heightsOf, rideTimeS } from '.';
 
@@ -24,8 +24,8 @@ const routeOn = (points) => finish(assembleRoute({ source: 'gpx', profile: 'trek
 const expectNear = (value, wanted, slack) => expect(Math.abs(value - wanted)).toBeLessThanOrEqual(slack);
 
 function withNoise(points, seed) {
-  const noise = gaussian(seed);
-  return points.map((point) => ({ ...point, ele: point.ele + 3 * noise() }));
+  const random = seededRandom(seed);
+  return points.map((point) => ({ ...point, ele: point.ele + 3 * gaussian(random) }));
 }
 
 describe('gain', () => {

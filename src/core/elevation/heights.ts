@@ -1,4 +1,4 @@
-import { type Line, measure } from '@core/geometry';
+import { firstBeyond, type Line, measure } from '@core/geometry';
 import { type Job, STEPS_PER_YIELD } from '@core/job';
 import { GAIN, type Path } from '@core/model';
 
@@ -128,14 +128,8 @@ export function readRun(run: HeightRun, series: 'eleM' | 'gainM', atM: number): 
 }
 
 function read({ runs }: Heights, series: 'eleM' | 'gainM', atM: number): number {
-  let low = 0;
-  let high = runs.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (runs[middle].startM <= atM) low = middle;
-    else high = middle - 1;
-  }
-  return high < 0 ? 0 : readRun(runs[low], series, atM);
+  const run = runs.at(Math.max(0, firstBeyond(runs, atM, ({ startM }) => startM) - 1));
+  return run ? readRun(run, series, atM) : 0;
 }
 
 export const gainUpTo = (heights: Heights, atM: number): number => read(heights, 'gainM', atM);

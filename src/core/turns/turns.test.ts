@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { lineOf } from '@core/geometry';
 import { finish } from '@core/job';
 import { at, through } from '@test/support/plane';
-import { gaussian } from '@tools/cues/noise';
+import { gaussian, seededRandom } from '@tools/measure/noise';
 
 import { instructionsFromHints, turnsFromShape } from '.';
 
@@ -29,10 +29,12 @@ describe('cues from a shape', () => {
 
   test('a noisy straight recording with a stop at a café gives none', () => {
     for (let seed = 1; seed <= 20; seed++) {
-      const noise = gaussian(seed);
-      const points = Array.from({ length: 400 }, (_, step) => at(5 * step + 2 * noise(), 2 * noise()));
+      const random = seededRandom(seed);
+      const points = Array.from({ length: 400 }, (_, step) =>
+        at(5 * step + 2 * gaussian(random), 2 * gaussian(random)),
+      );
       const cafe = Array.from({ length: 60 }, () => {
-        const [angle, radiusM] = [100 * noise(), Math.min(8, 5 * Math.abs(noise()))];
+        const [angle, radiusM] = [100 * gaussian(random), Math.min(8, 5 * Math.abs(gaussian(random)))];
         return at(1000 + radiusM * Math.cos(angle), radiusM * Math.sin(angle));
       });
       points.splice(200, 0, ...cafe);
