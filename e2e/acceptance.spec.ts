@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { moveBy } from '@core/geometry';
+import { lineOf, moveBy } from '@core/geometry';
 
 import { expect, SELF_CONTAINED, test, VADUZ } from './support/app';
+import { gpxOf, riderOn } from './support/riding';
 import { fillableStorage } from './support/storage';
 
 const gpx = (body) => ({
@@ -28,27 +29,18 @@ const variants = (page) => page.getByRole('radio', { name: /^Route [ABC]/ });
 
 const offset = (eastM, northM) => moveBy(moveBy(VADUZ, eastM, 90), northM, 0);
 
-/** Imports a square of 2 km a side and starts on it. The returned function rides 40 m to each place given. */
+const lineThrough = (...corners) => lineOf({ points: corners.map((each) => offset(...each)), gaps: [] });
+
+const SQUARE = lineThrough([0, 0], [2000, 0], [2000, 2000], [0, 2000], [0, 8]);
+
 async function startSquare(app, page) {
-  const corners = [offset(0, 0), offset(2000, 0), offset(2000, 2000), offset(0, 2000), offset(0, 8)];
-  const points = corners.map(({ lat, lon }) => `<trkpt lat="${lat}" lon="${lon}"/>`).join('');
-  // Before the page opens: taking over its clock later would set running animations back in time.
-  await page.clock.install();
+  const rider = await riderOn(app, page);
   await app.open();
-  await app.importGpx(gpx(`<trk><trkseg>${points}</trkseg></trk>`));
+  await app.importGpx(gpxOf('Square', [SQUARE.points]));
   await app.tap('Start');
   await expect(page.getByTestId('cue')).toBeVisible();
-  let nowMs = Date.now();
-  return async (courseDeg, places) => {
-    for (const [eastM, northM] of places) {
-      await page.clock.setSystemTime((nowMs += 5000));
-      await app.moveTo({ ...offset(eastM, northM), speedMps: 8, courseDeg });
-      await page.evaluate(() => new Promise(requestAnimationFrame));
-    }
-  };
+  return rider;
 }
-
-const steps = (count, place) => Array.from({ length: count }, (_, step) => place(40 * (step + 1)));
 
 test(
   '1. offline, the empty hint shows and the demo route gives cues',
@@ -162,15 +154,8 @@ test.describe('on the local services', SELF_CONTAINED, () => {
   });
 
   test('7. leaving a loop rejoins it ahead, not at the start', async ({ app, page }) => {
-    const ride = await startSquare(app, page);
-    await ride(
-      90,
-      steps(5, (m) => [m, 0]),
-    );
-    await ride(
-      0,
-      steps(6, (m) => [200, m]),
-    );
+    const rider = await startSquare(app, page);
+    await rider.along(lineThrough([0, 0], [200, 0], [200, 300]), 40, 440);
     await expect.poll(() => app.spoken.join(' ')).toMatch(/Rejoining the route/);
     await expect(page.getByRole('group', { name: /km left$/ })).toHaveAccessibleName(/^(6\.[4-9]|[78]\.\d)/);
   });
@@ -178,17 +163,14 @@ test.describe('on the local services', SELF_CONTAINED, () => {
   test('10. a ride finished with Health on is in History, with one workout', async ({ app, page }) => {
     const workouts = [];
     page.on('console', (message) => message.text().startsWith('health cycling') && workouts.push(message));
-    const ride = await startSquare(app, page);
-    await ride(
-      90,
-      steps(10, (m) => [m, 0]),
-    );
+    const rider = await startSquare(app, page);
+    await rider.along(SQUARE, 40, 400);
     for (const label of ['Ride menu', 'Stop', 'End ride']) await app.tap(label);
     await page.getByRole('switch', { name: /^Save to Health/ }).click();
     await expect(page.getByRole('switch', { name: /^Save to Health/ })).toBeChecked();
     await app.tap('Save');
     await expect(app.text('Ride saved')).toBeVisible();
-    await expect(app.button(/^ride/i).first()).toBeVisible();
+    await expect(app.button(/^Square/).first()).toBeVisible();
     await expect.poll(() => workouts.length).toBe(1);
   });
 });

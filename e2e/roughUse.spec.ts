@@ -5,8 +5,9 @@ import { sharedPath } from '@tools/sharedPath';
 import { SERVICES } from '@tools/standIn/server';
 
 import { expect, test } from './support/app';
-import { demoRoad, rideAlong } from './support/demoRoad';
+import { demoRoad } from './support/demoRoad';
 import { randomHand } from './support/randomHand';
+import { gpxOf, riderOn } from './support/riding';
 import { fillableStorage, storedValues } from './support/storage';
 
 const SEEDS = (process.env.ROUGH_SEEDS ?? '1,2').split(',').map(Number);
@@ -15,11 +16,8 @@ const STEPS_BETWEEN_CALMS = 35;
 const FAULT_TITLE = 'This screen could not be shown';
 
 const { points } = demoRoad;
-const trackPoints = points.map(
-  ({ lat, lon, ele }) => `<trkpt lat="${lat}" lon="${lon}"><ele>${ele}</ele></trkpt>`,
-);
-const fileOf = (text) => ({ name: 'tour.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(text) });
-const ROAD_FILE = fileOf(`<gpx><trk><trkseg>${trackPoints.join('')}</trkseg></trk></gpx>`);
+const ROAD_FILE = gpxOf('Road', [points]);
+const fileOf = (text) => ({ ...ROAD_FILE, buffer: Buffer.from(text) });
 const FILES = [
   ROAD_FILE,
   fileOf(ROAD_FILE.buffer.subarray(0, 3000)),
@@ -37,12 +35,13 @@ const nextPaint = (page) =>
 /** What a rider, the network and the storage can do, each with its weight. */
 async function mishapsOf(app, page, random) {
   const hand = randomHand(page, random, { spares: /^(Discard ride|Delete ride|Turn on)$/ });
+  const rider = await riderOn(app, page);
   const setFull = await fillableStorage(page);
   let atM = 0;
   let asideM = 0;
 
   async function ride() {
-    await rideAlong(app, page, demoRoad, atM, atM + 80, asideM);
+    await rider.along(demoRoad, atM, atM + 80, { asideM });
     atM = (atM + 120) % 3000;
   }
   async function reload() {
@@ -96,7 +95,6 @@ for (const seed of SEEDS) {
   }, info) => {
     test.setTimeout(120_000 + 2000 * STEPS);
     app.expectsNetworkFailures = true;
-    await page.clock.install();
     const { pick, draw, ride, reload, calm } = await mishapsOf(app, page, seededRandom(seed));
     await app.open({ at: points[0] });
     if (startsRiding) {

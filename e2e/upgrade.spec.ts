@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { pointAt } from '@core/geometry';
 
 import { expect, SELF_CONTAINED, test } from './support/app';
-import { demoRoad, rideAlong } from './support/demoRoad';
+import { demoRoad } from './support/demoRoad';
+import { riderOn } from './support/riding';
 import { storeBeforeLaunch } from './support/storage';
 
 // All that 0.1.0 had stored 800 m into a ride; never regenerated. Map data © OpenStreetMap contributors.
@@ -14,12 +15,13 @@ test(
   SELF_CONTAINED,
   async ({ app, page }) => {
     await storeBeforeLaunch(page, DEVICE);
-    await page.clock.install({ time: '2027-01-06T08:05:00Z' });
+    const rider = await riderOn(app, page);
+    await page.clock.setSystemTime('2027-01-06T08:05:00Z');
     await app.open({ at: pointAt(demoRoad, 800) });
     await app.setOffline(true);
     await app.tap('Resume ride');
     await expect(page.getByTestId('cue')).toBeVisible();
-    await rideAlong(app, page, demoRoad, 840, 1080);
+    await rider.along(demoRoad, 840, 1080);
     await expect(page.getByRole('group', { name: /km left$/ })).toHaveAccessibleName(/^2\.0\skm/);
     for (const label of ['Ride menu', 'Stop', 'End ride', 'Save']) await app.tap(label);
     await expect(app.button(/^To work, .*, 1\.[01]\skm/)).toBeVisible();

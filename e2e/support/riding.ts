@@ -33,22 +33,29 @@ function paintOnRequest(isMapDark) {
 export const spareMapPainting = (page) => page.addInitScript(paintOnRequest, !process.env.ALL_LOOKS);
 
 function noteFixes() {
-  const watch = navigator.geolocation.watchPosition.bind(navigator.geolocation);
-  navigator.geolocation.watchPosition = (onFix, ...rest) =>
-    watch(
-      (position) => {
-        onFix(position);
-        window.heardLat = position.coords.latitude;
-        window.onHeard?.();
-      },
-      ...rest,
-    );
+  const { watchPosition, clearWatch } = Geolocation.prototype;
+  window.watches = new Set();
+  Geolocation.prototype.watchPosition = function (onFix, ...rest) {
+    const hear = (position) => {
+      onFix(position);
+      window.heardLat = position.coords.latitude;
+      window.onHeard?.();
+    };
+    const id = watchPosition.call(this, hear, ...rest);
+    window.watches.add(id);
+    return id;
+  };
+  Geolocation.prototype.clearWatch = function (id) {
+    clearWatch.call(this, id);
+    window.watches.delete(id);
+    window.onHeard?.();
+  };
 }
 
 function heardFix(lat) {
   window.isMapDark = true;
   return new Promise((resolve) => {
-    window.onHeard = () => window.heardLat === lat && resolve();
+    window.onHeard = () => (window.heardLat === lat || window.watches.size === 0) && resolve();
     window.onHeard();
   });
 }
