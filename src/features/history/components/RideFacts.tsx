@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RideSummary } from '@core/model';
 import { useMeasures } from '@features/preferences';
-import { Card, FigureRow, ListRow, Notice, Text } from '@shared/components';
+import { Card, FigureRow, ListRow, Notice, Text, Wrap } from '@shared/components';
 import { clockText, dateText, durationText, t } from '@shared/i18n';
 
 interface RideFactsProps {
@@ -15,9 +16,14 @@ export function RideFacts({ ride }: RideFactsProps): ReactElement {
   return (
     <>
       <Card>
-        <Text variant="label" color="textMuted">
-          {dateText(startMs)} · {clockText(startMs)}–{clockText(endMs)}
-        </Text>
+        <Wrap style={styles.when}>
+          <Text variant="label" color="textMuted">
+            {dateText(startMs)}
+          </Text>
+          <Text variant="label" color="textMuted">
+            {clockText(startMs)}–{clockText(endMs)}
+          </Text>
+        </Wrap>
         <FigureRow
           figures={[
             { icon: 'map-marker-distance', label: t('common.distance'), value: distance(ride.distanceM) },
@@ -43,3 +49,5 @@ export function RideFacts({ ride }: RideFactsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ when: { justifyContent: 'space-between', rowGap: 0 } });

@@ -19,7 +19,7 @@ const GAP_CAUTION_M = 500;
 /** The most pressing first. Off the line, distances along it would mislead. */
 function tagsOf(view: RideView, isOnline: boolean, { distance }: Measures): TagProps[] {
   const { isWeakSignal, isAutoPaused, hasArrived, gapAhead, nextWaypoint, state, wayBack } = view;
-  if (isPausedByHand(view) || (hasArrived && state !== 'rerouting')) return [];
+  if (!view.rider || isPausedByHand(view) || (hasArrived && state !== 'rerouting')) return [];
   const tags: TagProps[] = [];
   if (state === 'rerouting' && !wayBack) tags.push({ icon: 'sync', text: t('ride.rerouting') });
   if (isWeakSignal) tags.push({ icon: 'satellite-variant', text: t('ride.weakSignal'), isCaution: true });

@@ -32,37 +32,32 @@ export function Signboard({
 }: SignboardProps): ReactElement {
   const isCompact = useIsCompact();
   const isDistance = typeof headline !== 'string';
-  const isDetailBelow = isCompact && isDistance;
-  const detailText = (
-    <Text
-      variant={isDistance ? (isCompact ? 'title' : 'street') : 'heading'}
-      color={ink}
-      maxScale={1.15}
-      numberOfLines={isDistance ? 2 : 3}
-    >
-      {detail}
-    </Text>
-  );
+  const words = { variant: isCompact ? 'title' : 'street', color: ink, maxScale: 1.15 } as const;
   return (
     <View testID="cue" style={[styles.card, { backgroundColor: usePalette()[ground] }]}>
       <View accessible role="group" aria-label={label} style={isCompact ? styles.tight : styles.roomy}>
         <View style={styles.row}>
-          {symbol(isCompact ? 64 : 92)}
-          <View style={styles.texts}>
-            {isDistance ? (
-              <Text variant="cue" color={ink} numberOfLines={1} style={styles.digits}>
-                {headline.value}
-                <Text variant="street" color={ink}>{`\u00a0${headline.unit}`}</Text>
+          {symbol(isCompact ? 64 : 80)}
+          {isDistance ? (
+            <Text variant="cue" color={ink} numberOfLines={1} style={[styles.texts, styles.digits]}>
+              {headline.value}
+              <Text variant="street" color={ink}>{`\u00a0${headline.unit}`}</Text>
+            </Text>
+          ) : (
+            <View style={styles.texts}>
+              <Text {...words}>{headline}</Text>
+              <Text {...words} variant="heading">
+                {detail}
               </Text>
-            ) : (
-              <Text variant={isCompact ? 'title' : 'street'} color={ink} maxScale={1.15}>
-                {headline}
-              </Text>
-            )}
-            {isDetailBelow ? null : detailText}
-          </View>
+            </View>
+          )}
         </View>
-        {isDetailBelow ? detailText : null}
+        {/* A street's name needs the card's whole width. */}
+        {isDistance ? (
+          <Text {...words} numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {children}
     </View>
@@ -71,7 +66,7 @@ export function Signboard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.xl, overflow: 'hidden', ...shadow.floating },
-  roomy: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.lg },
+  roomy: { paddingHorizontal: space.lg, paddingVertical: space.md },
   tight: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   texts: { flex: 1 },
