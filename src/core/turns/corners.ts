@@ -17,7 +17,7 @@ export interface Corner {
 }
 
 /** Directions are taken over this much line before and after a corner. */
-const REACH_M = { calm: 11, jittery: 13 };
+const REACH_M = { calm: 11, jittery: 12 };
 
 const reachOf = ({ isJittery }: Trace): number => (isJittery ? REACH_M.jittery : REACH_M.calm);
 

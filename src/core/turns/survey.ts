@@ -32,7 +32,7 @@ interface Inquiry<Answer> {
 const JUNCTION_TURN_DEG = 26;
 
 /** A gentle corner where the mapped ways run on straight is the receiver's doing. */
-const DRIFT = { underDeg: 60, mappedUnderDeg: 35 };
+const DRIFT = { underDeg: 48, mappedUnderDeg: 35 };
 
 /** The next turn ends a street, unless it is a twin of this one. */
 const MIN_STREET_M = 1;

@@ -22,7 +22,7 @@ const KNOT = { radiusM: 18, minPathM: 70 };
 const STUB = { underM: 26, widthM: 4 };
 
 /** A block of vertices is smoothed once for each of these sines that enough of its swerves exceed. */
-const JITTER = { block: 32, minSwerves: 6, sines: [0.24, 0.5, 0.6], underStepM: 14 };
+const JITTER = { block: 32, minSwerves: 6, sines: [0.24, 0.55, 0.8], underStepM: 14 };
 
 /** A vertex whose neighbours are further apart along the line is a real corner. */
 const SMOOTHED_UNDER_M = 36;

@@ -38,6 +38,7 @@ describeWithShared('cues refined from tiles', () => {
   test.each([
     ['exact', undefined, 0.85, 0.9],
     ['drifting', { errorM: 3, memoryM: 50 }, 0.8, 0.85],
+    ['swiftly drifting', { errorM: 3, memoryM: 20 }, 0.8, 0.85],
   ])('cues on %s bare lines agree with the router', async (_, drift, minRight, minCued) => {
     const { right, cued, misnamed, sameExit } = await scoreCues(recordings, { hasTiles: true, drift });
     expect(right).toBeGreaterThanOrEqual(minRight);
