@@ -44,6 +44,9 @@ test('the menu changes destination and stops, skips a stop and routes back to th
   await pickAddress(app, page, 'Schaan');
   await app.tap('Add stop');
   await pickAddress(app, page, 'Triesen');
+  await app.button('Back').last().click();
+  await expect(app.text('Discard these changes?')).toBeVisible();
+  await app.tap('Cancel');
   await app.tap('Update route');
   await expect(left).toHaveAccessibleName(/^1\d\.\d\skm/);
   const [here, stop, destination] = askedPoints(app);

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { launch } from '@bootstrap/launch';
 import { App } from '@root/App';
@@ -28,6 +28,25 @@ async function tap(name) {
   await pass(500);
 }
 
+/** Part of the one test, because on Android a second screen in the same process reloads the app. */
+async function expectBackToCloseSearchAndPin() {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  const pressBack = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+
+  fireEvent.changeText(screen.getByLabelText('Where to?'), '47.1, 9.5');
+  expect([await pressBack(), screen.queryByLabelText('Clear search')]).toEqual([true, null]);
+
+  fireEvent(screen.getByTestId('camera'), 'longPress', { nativeEvent: { lngLat: [9.5, 47.1] } });
+  await tap('Library');
+  expect(await pressBack()).toBe(false);
+  await tap('Map');
+  expect([await pressBack(), screen.queryByLabelText('Set as start')]).toEqual([true, null]);
+}
+
 test('1. freshly installed and offline, the whole app rides the demo route and saves the ride', async () => {
   jest.useFakeTimers();
   const complaints = jest.spyOn(console, 'error');
@@ -53,5 +72,6 @@ test('1. freshly installed and offline, the whole app rides the demo route and s
 
   for (const tab of ['Library', 'Settings', 'Map']) await tap(tab);
   expect(screenName()).toBe('Map');
+  if (Platform.OS === 'android') await expectBackToCloseSearchAndPin();
   expect([fetch.mock.calls, complaints.mock.calls]).toEqual([[], []]);
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { RoutePoint } from '@core/model';
 import { Tile, Wrap } from '@shared/components';
+import { useAndroidBack } from '@shared/hooks';
 import { t } from '@shared/i18n';
 
 import { MapCard } from './MapCard';
@@ -19,6 +20,7 @@ interface DroppedPinCardProps {
 }
 
 export function DroppedPinCard({ label, onChoose, onClose }: DroppedPinCardProps): ReactElement {
+  useAndroidBack(onClose);
   return (
     <MapCard title={label} close={{ label: t('common.close'), onPress: onClose }}>
       <Wrap>

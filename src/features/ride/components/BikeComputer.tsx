@@ -18,7 +18,7 @@ import {
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useSeen } from '../hooks/useSeen';
 import type { RideView } from '../services/rideRunner.types';
-import { arrivalMsOf, isPausedByHand } from '../services/sign.utils';
+import { arrivalMsOf, distanceLeftM, isPausedByHand } from '../services/sign.utils';
 
 const UNKNOWN = '–';
 
@@ -34,9 +34,9 @@ const speedOf: Gauge = (view, units) => {
 };
 
 /** On arrival nothing is left, so distance and time tell of the ride instead. */
-const distanceOf: Gauge = ({ hasArrived, distanceM, leftM }, units) => {
-  const distance = distanceQuantity(hasArrived ? distanceM : leftM, units);
-  const key = hasArrived ? 'ride.ridden' : 'ride.left';
+const distanceOf: Gauge = (view, units) => {
+  const distance = distanceQuantity(view.hasArrived ? view.distanceM : distanceLeftM(view), units);
+  const key = view.hasArrived ? 'ride.ridden' : 'ride.left';
   const label = t(key, { distance: quantityText(distance) });
   return { value: distance.value, caption: t(key, { distance: distance.unit }), label };
 };

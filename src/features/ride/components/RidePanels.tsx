@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlacesSheet } from '@features/pois';
 import { Dialog } from '@shared/components';
+import { useAndroidBack } from '@shared/hooks';
 import { t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
 import { afterNextFrame } from '@shared/utils';
@@ -30,16 +30,7 @@ export function RidePanels({ panel, onChange }: RidePanelsProps): ReactElement |
   const route = useSeen((view) => view.route);
   const close = useCallback(() => onChange(null), [onChange]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onChange(panel ? null : 'menu');
-        return true;
-      });
-      return () => back.remove();
-    }, [panel, onChange]),
-  );
+  useAndroidBack(useCallback(() => onChange(panel ? null : 'menu'), [panel, onChange]));
 
   const runner = currentSession()?.runner;
   if (!runner || !panel) return null;

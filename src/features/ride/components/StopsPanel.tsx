@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import type { RoutePoint } from '@core/model';
 import { StopsEditor } from '@features/planner';
-import { Button, Notice, Screen } from '@shared/components';
+import { Button, Dialog, Notice, Screen } from '@shared/components';
+import { useAndroidBack } from '@shared/hooks';
 import { t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
 
@@ -29,10 +30,13 @@ export function StopsPanel({ onApply, onClose }: StopsPanelProps): ReactElement 
   const stops = useSeen((view) => view.pointsAhead.slice(0, -1));
   const destination = useSeen(namedDestinationOf);
   const points = edited ?? [...stops, destination];
+  const [isAsking, setAsking] = useState(false);
+  const ask = (): void => setAsking(true);
+  useAndroidBack(edited && ask);
   return (
     <Screen
       title={t('ride.changeStops')}
-      onBack={onClose}
+      onBack={edited ? ask : onClose}
       isRiding
       footer={
         <Button
@@ -48,6 +52,13 @@ export function StopsPanel({ onApply, onClose }: StopsPanelProps): ReactElement 
         <Notice tone="caution" icon="cloud-off-outline" text={t('guidance.needsConnection')} />
       )}
       <StopsEditor points={points} onChange={setEdited} near={searchNear} />
+      {isAsking ? (
+        <Dialog
+          title={t('ride.dropChangesQuestion')}
+          actions={[{ label: t('ride.discard'), variant: 'danger', onPress: onClose }]}
+          onDismiss={() => setAsking(false)}
+        />
+      ) : null}
     </Screen>
   );
 }

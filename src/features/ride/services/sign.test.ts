@@ -1,6 +1,6 @@
 import { LINE, planned, scenario } from '@test/support/scenario';
 
-import { signOf, wordsOf } from './sign.utils';
+import { arrivalMsOf, distanceLeftM, signOf, wordsOf } from './sign.utils';
 
 const headlineOf = (ride) => wordsOf(signOf(ride.view, 'metric')).headline;
 
@@ -14,4 +14,11 @@ test('no turn is shown before the rider has reached the line, and leaving it is 
   expect(headlineOf(ride)).toBe('200\u00a0m');
   await ride.go('to 100,60');
   expect(headlineOf(ride)).toBe('Off route');
+});
+
+test('distance left and arrival include the way to a route that is 9 km off', async () => {
+  const ride = scenario(planned(LINE, []), { isOnline: false });
+  await ride.feed(ride.fix(0, -9000));
+  expect(distanceLeftM(ride.view) - ride.view.route.distanceM).toBeCloseTo(9000, -2);
+  expect((arrivalMsOf(ride.view) - Date.now()) / 1000 - ride.view.leftS).toBeCloseTo(1800, -2);
 });

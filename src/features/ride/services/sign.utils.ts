@@ -1,3 +1,4 @@
+import { rideTimeS } from '@core/elevation';
 import type { Instruction, Units } from '@core/model';
 import { clockText, distanceQuantity, type Quantity, quantityText, t } from '@shared/i18n';
 import type { RideGlance } from '@shared/ports';
@@ -35,7 +36,14 @@ export function signOf(view: RideView, units: Units): Sign {
   return { kind: 'turn', instruction: next.instruction, distance: distanceQuantity(next.inM, units) };
 }
 
-export const arrivalMsOf = ({ leftS }: RideView): number => Date.now() + leftS * 1000;
+/** A gap in a tour counts for nothing, since it may be crossed by train or ferry. */
+const wayToLineM = ({ wayBack }: RideView): number =>
+  wayBack && wayBack.cause !== 'gap' ? wayBack.distanceM : 0;
+
+export const distanceLeftM = (view: RideView): number => view.leftM + wayToLineM(view);
+
+export const arrivalMsOf = (view: RideView): number =>
+  Date.now() + 1000 * (view.leftS + rideTimeS(view.route.profile, wayToLineM(view), 0));
 
 /** A sign in words alone. */
 export function wordsOf(sign: Sign): Pick<RideGlance, 'headline' | 'detail'> {
@@ -56,7 +64,7 @@ export function glanceOf(view: RideView, units: Units, isSimulated: boolean): Ri
     turn: sign.kind === 'turn' ? { type: sign.instruction.type, side: sign.instruction.side } : null,
     headline: isRerouting ? t('ride.rerouting') : headline,
     detail: isSimulated ? `${t('ride.simulated')} · ${detail}` : detail,
-    distanceLeft: quantityText(distanceQuantity(view.leftM, units)),
+    distanceLeft: quantityText(distanceQuantity(distanceLeftM(view), units)),
     arrival: clockText(arrivalMsOf(view)),
   };
 }

@@ -6,6 +6,7 @@ import type { Address, LatLon } from '@core/model';
 import { coordinatesText, linkIn, readCoordinates } from '@core/planning';
 import { Busy, Card, IconButton, ListRow, Notice, TextField } from '@shared/components';
 import { space } from '@shared/design';
+import { useAndroidBack } from '@shared/hooks';
 import { t, withCause } from '@shared/i18n';
 
 import { AddressRow } from './AddressRow';
@@ -52,6 +53,7 @@ export function AddressSearch({
   const { addresses, error, isLoading, retry } = useAddressMatches(query, near);
 
   const hasAnswer = Boolean(isLink || position || query);
+  useAndroidBack(isFloating && text ? () => setText('') : null);
 
   function finish<Value>(hand: ((value: Value) => void) | undefined, value: Value): void {
     Keyboard.dismiss();
