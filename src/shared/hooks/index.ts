@@ -1,3 +1,4 @@
 export * from './useLoad';
 export * from './useAndroidBack';
 export * from './useIsPastFirstFrame';
+export * from './useIsInFront';

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -36,7 +35,7 @@ export function DiscoverScreen({ navigation, route: { params } }: DiscoverScreen
     setClosedId(listing?.id);
     setListing(null);
   };
-  useAndroidBack(useIsFocused() && listing ? close : null);
+  useAndroidBack(listing ? close : null);
 
   return (
     <Screen

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Route } from '@core/model';
+import { useIsInFront } from '@shared/hooks';
 import { useIsOnline } from '@shared/network';
 import { canRefineUnasked } from '@shared/streets';
 
@@ -9,7 +9,7 @@ import { refineQuietly } from '../services/refine.service';
 
 /** Refines the route while the rider looks at it: once for each route and each return of the connection. */
 export function useRefinement(route: Route): void {
-  const isFocused = useIsFocused();
+  const isFocused = useIsInFront();
   const isOnline = useIsOnline();
   const refine = useEffectEvent(() => (canRefineUnasked(route) ? refineQuietly(route) : undefined));
   useEffect(() => (isFocused ? refine() : undefined), [route.id, isFocused, isOnline]);

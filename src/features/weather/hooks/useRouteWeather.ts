@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 
 import type { Route } from '@core/model';
+import { useIsInFront } from '@shared/hooks';
 import { type Loading, useLoad } from '@shared/hooks';
 import { useIsOnline } from '@shared/network';
 
@@ -19,7 +19,7 @@ export function useRouteWeather(
   leftS?: number,
 ): ForecastState {
   const isOnline = useIsOnline();
-  const isWanted = useIsFocused() && isOnline;
+  const isWanted = useIsInFront() && isOnline;
   const { points, gaps, profile } = route ?? {};
 
   // These change with every fix, which is no reason to ask again.
