@@ -14,8 +14,8 @@ import { useIsDark, usePalette } from '@shared/design';
 
 import { listenToOutside } from './incoming';
 import { MainTabs } from './MainTabs';
-import { STACK_OPTIONS, Page } from './Page';
-import { ScreenGuard } from './ScreenGuard';
+import { STACK_OPTIONS } from './Page';
+import { screenLayout } from './screenLayout';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,14 +34,7 @@ export function RootNavigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <ScreenStatusBar />
-      <Stack.Navigator
-        screenOptions={{ ...STACK_OPTIONS, headerShown: false }}
-        screenLayout={({ children }) => (
-          <Page>
-            <ScreenGuard>{children}</ScreenGuard>
-          </Page>
-        )}
-      >
+      <Stack.Navigator screenOptions={{ ...STACK_OPTIONS, headerShown: false }} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Planner" component={PlannerScreen} />
         <Stack.Screen name="RouteReady" component={RouteReadyScreen} />

@@ -8,6 +8,7 @@ export { EmptyState } from './EmptyState';
 export { FigureRow } from './FigureRow';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { Lagging } from './Lagging';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';

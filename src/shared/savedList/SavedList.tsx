@@ -3,7 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { UnreadableNotice } from './UnreadableNotice';
-import { Busy, Button, EmptyState } from '../components';
+import { Busy, Button, EmptyState, Lagging } from '../components';
 import { space } from '../design';
 import { explain, t } from '../i18n';
 import type { SavedState } from '../storage';
@@ -48,21 +48,23 @@ export function SavedList<Row>({
     );
   }
   return (
-    <FlashList
-      {...list}
-      data={rows}
-      // Otherwise a new first row would be placed above the screen's edge.
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {unreadableIds.length > 0 ? (
-            <UnreadableNotice ids={unreadableIds} onRetry={refresh} onDelete={onDeleteUnreadable} />
-          ) : null}
-          {header}
-        </View>
-      }
-    />
+    <Lagging>
+      <FlashList
+        {...list}
+        data={rows}
+        // Otherwise a new first row would be placed above the screen's edge.
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {unreadableIds.length > 0 ? (
+              <UnreadableNotice ids={unreadableIds} onRetry={refresh} onDelete={onDeleteUnreadable} />
+            ) : null}
+            {header}
+          </View>
+        }
+      />
+    </Lagging>
   );
 }
 

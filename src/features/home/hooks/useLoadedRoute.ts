@@ -7,10 +7,13 @@ import { useIsInFront } from '@shared/hooks';
 
 /** The route on offer, taken up only while the Map is in front, so that a hidden map does not draw it too. */
 export function useLoadedRoute(): Route | undefined {
-  const offered = useOffer(selectOfferedRoute);
-  const [shown, setShown] = useState(offered);
+  const [shown, setShown] = useState(() => selectOfferedRoute(useOffer.getState()));
   const navigation = useNavigation();
+  const isInFront = useIsInFront();
   // The hook lags, and an import offers its route in the moment that it leaves the Map.
-  if (useIsInFront() && navigation.isFocused() && shown !== offered) setShown(offered);
+  const offered = useOffer((offer) =>
+    isInFront && navigation.isFocused() ? selectOfferedRoute(offer) : shown,
+  );
+  if (shown !== offered) setShown(offered);
   return useDeferredValue(shown);
 }

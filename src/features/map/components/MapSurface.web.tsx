@@ -45,6 +45,8 @@ function poseOf(map: maplibre.Map): MapPose {
 function removeLater(map: maplibre.Map): void {
   map.remove = () => {
     Object.assign(map, { resize: () => map, redraw: () => map, triggerRepaint() {} });
+    // Otherwise each source would serialise the whole style to take its layers out.
+    Object.assign(map, { getSource() {}, getLayer() {} });
     setTimeout(() => maplibre.Map.prototype.remove.call(map), REMOVE_AFTER_MS);
   };
 }

@@ -5,16 +5,20 @@ import { Button, Notice } from '@shared/components';
 import { t } from '@shared/i18n';
 import { useIsOnline } from '@shared/network';
 
-import type { Calculation } from '../hooks/useCalculation';
+import { useCalculation } from '../hooks/useCalculation';
+import type { Draft } from '../store/draftStore';
 
 /** A long message in large text scrolls, so that it cannot push the button off the screen. */
 const MAX_NOTICE_SHARE = 0.35;
 
-interface CalculateBarProps extends Calculation {
+interface CalculateBarProps {
+  draft: Draft;
+  profile: string;
   isComplete: boolean;
 }
 
-export function CalculateBar({ isRunning, failure, calculate, isComplete }: CalculateBarProps): ReactElement {
+export function CalculateBar({ draft, profile, isComplete }: CalculateBarProps): ReactElement {
+  const { isRunning, failure, calculate } = useCalculation(draft, profile);
   const isOnline = useIsOnline();
   const maxHeight = useWindowDimensions().height * MAX_NOTICE_SHARE;
   const hasFailed = isOnline && failure !== null;

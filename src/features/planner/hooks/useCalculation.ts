@@ -8,7 +8,7 @@ import { explain } from '@shared/i18n';
 import { offerDraft } from '../services/calculation.service';
 import { changeDraft, type Draft } from '../store/draftStore';
 
-export interface Calculation {
+interface Calculation {
   isRunning: boolean;
   failure: string | null;
   calculate: () => void;

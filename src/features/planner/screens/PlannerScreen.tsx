@@ -10,7 +10,6 @@ import { CalculateBar } from '../components/CalculateBar';
 import { DraftPoints } from '../components/DraftPoints';
 import { ProfilePicker } from '../components/ProfilePicker';
 import { RoundTripOptions } from '../components/RoundTripOptions';
-import { useCalculation } from '../hooks/useCalculation';
 import { pointsInUse } from '../services/calculation.service';
 import { OPEN } from '../services/points.utils';
 import { beginDraft, changeDraft, useDraft } from '../store/draftStore';
@@ -20,11 +19,12 @@ export function PlannerScreen(): ReactElement {
   const draft = useDraft();
   const defaultProfile = usePreferences((settings) => settings.defaultProfile);
   const profile = draft.profile ?? defaultProfile;
-  const calculation = useCalculation(draft, profile);
   const cannotLocate = useWhereabouts(({ access }) => access === 'denied' || access === 'off');
   const points = pointsInUse(draft).map((point) => (cannotLocate && point.type === 'here' ? OPEN : point));
 
-  const footer = <CalculateBar {...calculation} isComplete={points.every(({ type }) => type !== 'open')} />;
+  const footer = (
+    <CalculateBar draft={draft} profile={profile} isComplete={points.every(({ type }) => type !== 'open')} />
+  );
 
   function clear(): void {
     beginDraft();

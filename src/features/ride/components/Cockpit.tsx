@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PLACES_SHEET_PCT } from '@features/pois';
-import { IconButton } from '@shared/components';
+import { IconButton, Lagging } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
@@ -30,12 +30,14 @@ export function Cockpit(): ReactElement {
   return (
     <View style={styles.screen}>
       <View style={styles.screen} aria-hidden={panel === 'stops'}>
-        <RideMap
-          isFollowing={isFollowing}
-          top={edges.top + cueHeight}
-          bottom={panel === 'places' ? placesHeight : edges.bottom + dashboardHeight}
-          onUserMove={letGo}
-        />
+        <Lagging>
+          <RideMap
+            isFollowing={isFollowing}
+            top={edges.top + cueHeight}
+            bottom={panel === 'places' ? placesHeight : edges.bottom + dashboardHeight}
+            onUserMove={letGo}
+          />
+        </Lagging>
         <View style={[styles.overlay, edges]}>
           <View onLayout={onCueLayout}>
             <CueCard />

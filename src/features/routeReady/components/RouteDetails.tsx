@@ -5,21 +5,20 @@ import type { Route } from '@core/model';
 import { ElevationProfile } from '@features/elevation';
 import { OfflineDownload } from '@features/offline';
 import { useRouteWeather, WeatherStrip } from '@features/weather';
-import { Screen, Tile } from '@shared/components';
+import { Screen } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
-import { t } from '@shared/i18n';
 
 import { RouteActions } from './RouteActions';
 import { RouteFigures } from './RouteFigures';
 import { RouteMap } from './RouteMap';
 import { RouteNotices } from './RouteNotices';
 import { RouteSheets } from './RouteSheets';
+import { SheetTiles } from './SheetTiles';
 import { StageChoice } from './StageChoice';
 import { StartBar } from './StartBar';
 import { useRefinement } from '../hooks/useRefinement';
 import { prepareForOffline } from '../services/refine.service';
 import { markOnMap } from '../store/mapFocusStore';
-import { openSheet } from '../store/routeSheetStore';
 
 interface RouteDetailsProps {
   route: Route;
@@ -47,13 +46,7 @@ export function RouteDetails({ route, onBack }: RouteDetailsProps): ReactElement
         <StageChoice route={route} />
         <RouteNotices route={route} />
         <OfflineDownload route={route} prepare={(signal) => prepareForOffline(route, signal)}>
-          <Tile
-            isRaised
-            icon="map-marker-radius-outline"
-            label={t('routeReady.places')}
-            onPress={() => openSheet('places')}
-          />
-          <Tile isRaised icon="directions" label={t('routeReady.turns')} onPress={() => openSheet('turns')} />
+          <SheetTiles />
         </OfflineDownload>
         <ElevationProfile route={drawn} onScrub={markOnMap} />
         <WeatherStrip forecast={forecast} />

@@ -38,7 +38,8 @@ export const RouteMap = memo(function RouteMap({
   const share = SHARE_OF_WINDOW[windowHeight < SHORT_WINDOW ? 'short' : 'usual'];
   const height = Math.round(windowHeight * share) + coveredBelow;
   const variants = useOffer((offer) => offer.variants);
-  const { marker, centre } = useMapFocus();
+  const marker = useMapFocus((focus) => focus.marker);
+  const centre = useMapFocus((focus) => focus.centre);
   const places = usePlacePins(route);
   const lines = useMemo(() => windLines(route, forecast), [route, forecast]);
   const others = useMemo(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import type { Variant } from '@core/model';
@@ -19,7 +19,7 @@ interface VariantCardProps {
   isWide: boolean;
 }
 
-function VariantCard({
+const VariantCard = memo(function VariantCard({
   variant: { key, route, bearingDeg },
   isSelected,
   isWide,
@@ -62,7 +62,7 @@ function VariantCard({
       </View>
     </Touchable>
   );
-}
+});
 
 export function VariantCards(): ReactElement {
   const styles = useStyles();

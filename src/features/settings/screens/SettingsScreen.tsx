@@ -10,6 +10,7 @@ import { CueDistanceSettings } from '../components/CueDistanceSettings';
 import { GuidanceSettings } from '../components/GuidanceSettings';
 import { PlanningSettings } from '../components/PlanningSettings';
 import { RideSettings } from '../components/RideSettings';
+import { UnitSettings } from '../components/UnitSettings';
 import { WidgetHelp } from '../components/WidgetHelp';
 
 export function SettingsScreen(): ReactElement {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('settings.title')}>
       <GuidanceSettings />
       <CueDistanceSettings />
+      <UnitSettings />
       <PlanningSettings />
       <RideSettings />
       <RowGroup title={t('settings.storage')}>
