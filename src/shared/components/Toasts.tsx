@@ -79,7 +79,10 @@ export function Toasts(): ReactElement {
       placement="bottom"
       offset={offset}
       swipeEnabled={false}
-      renderToast={({ message, data, onHide }) => <ToastCard text={message} onHide={onHide} {...data} />}
+      // A toast that is only fading could take a second tap.
+      renderToast={({ open, message, data, onHide }) =>
+        open ? <ToastCard text={message} onHide={onHide} {...data} /> : <View />
+      }
     />
   );
 }

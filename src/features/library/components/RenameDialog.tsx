@@ -15,20 +15,30 @@ interface NameFormProps {
 function NameForm({ route }: NameFormProps): ReactElement {
   const [typed, setTyped] = useState(route.name);
   const [failure, setFailure] = useState('');
+  const [isSaving, setSaving] = useState(false);
   const name = typed.replace(/\s+/g, ' ').trim();
 
   function save(): void {
-    if (!name) return;
-    renameSavedRoute(route.id, name).then(endRenaming, (error: unknown) =>
-      setFailure(withCause(t('library.couldNotSave'), error)),
-    );
+    if (!name || isSaving) return;
+    setSaving(true);
+    renameSavedRoute(route.id, name).then(endRenaming, (error: unknown) => {
+      setSaving(false);
+      setFailure(withCause(t('library.couldNotSave'), error));
+    });
   }
 
   return (
     <Dialog
       title={t('library.renameTitle')}
       onDismiss={endRenaming}
-      actions={[{ label: t(failure ? 'common.retry' : 'common.save'), onPress: save, isDisabled: !name }]}
+      actions={[
+        {
+          label: t(failure ? 'common.retry' : 'common.save'),
+          onPress: save,
+          isDisabled: !name,
+          isBusy: isSaving,
+        },
+      ]}
     >
       <TextField
         label={t('library.name')}
