@@ -1,5 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
+
+const PAGE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  // The tabs switch this above the page, and every element that inherited it would be styled again.
+  pointerEvents: 'auto',
+};
 
 /**
  * The browser's stack would take a covered screen out of the layout. Its map would then resize twice, and its
@@ -8,13 +17,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
  */
 export function Page({ children }: PropsWithChildren): ReactElement {
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
-  return (
-    <div
-      style={{ position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', contentVisibility }}
-    >
-      {children}
-    </div>
-  );
+  return <div style={{ ...PAGE, contentVisibility }}>{children}</div>;
 }
 
 export const STACK_OPTIONS = { presentation: 'transparentModal' };

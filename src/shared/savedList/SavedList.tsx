@@ -52,6 +52,7 @@ export function SavedList<Row>({
       <FlashList
         {...list}
         data={rows}
+        drawDistance={DRAW_AHEAD_DP}
         // Otherwise a new first row would be placed above the screen's edge.
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.list}
@@ -68,6 +69,8 @@ export function SavedList<Row>({
   );
 }
 
+/** As on a phone. A browser's default is twice that, which makes every change of the list dearer. */
+const DRAW_AHEAD_DP = 250;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CUES, METRES_PER_FOOT, type Settings } from '@core/model';
-import { usePreferences } from '@features/preferences';
+import { useMeasures, usePreferences } from '@features/preferences';
 import { Card, StepSlider } from '@shared/components';
 import { numberText, quantityText, t } from '@shared/i18n';
 
@@ -16,7 +16,7 @@ const SCALES = {
 };
 
 export function CueDistanceSettings(): ReactElement {
-  const units = usePreferences((settings) => settings.units);
+  const { units } = useMeasures();
   const cueDistancesM = usePreferences((settings) => settings.cueDistancesM);
   const { unit, unitM, step } = SCALES[units];
   const onScale = (metres: number): number => step * Math.round(metres / unitM / step);
