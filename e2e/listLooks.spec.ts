@@ -91,5 +91,11 @@ for (const look of LOOKS)
       await page.getByRole('tab').nth(1).click();
       await expect(app.text(t('library.couldNotList'))).toBeVisible();
       await audit('library-failed');
+
+      await page.addInitScript(() => (IDBObjectStore.prototype.getAllKeys = () => ({})));
+      await page.reload();
+      await page.getByRole('tab').nth(1).click();
+      await expect(app.text(t('common.loading'))).toBeVisible();
+      await audit('library-loading');
     });
   });

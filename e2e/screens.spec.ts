@@ -10,6 +10,15 @@ const THREE_STOPS =
 const starting = (text) => new RegExp(`^${text}`);
 const refusal = (body) => () => ({ status: 400, body });
 
+/** Keeps a service's replies back until the returned function is called. */
+function hold({ standIn: { services } }, name) {
+  const working = services[name];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  services[name] = (request) => released.then(() => working(request));
+  return release;
+}
+
 for (const look of LOOKS)
   test.describe(look.name, () => {
     test.use(look.options);
@@ -88,7 +97,11 @@ for (const look of LOOKS)
 
       await app.tap(t('offline.download'));
       await audit('download-prompt');
+      const releaseTiles = hold(app, 'tiles');
       await app.tap(t('offline.confirm'));
+      await expect(page.getByTestId('sheet').getByRole('progressbar')).toBeAttached();
+      if (process.env.ALL_LOOKS) await audit('download-running');
+      releaseTiles();
       await expect(app.button(t('common.done'))).toBeAttached();
       await audit('download-done');
       const credits = await app.text(t('map.credits')).boundingBox();

@@ -70,8 +70,12 @@ test('1. freshly installed and offline, the whole app rides the demo route and s
   expect((await act(() => savedRides.list())).summaries).toMatchObject([{ isSimulated: true }]);
   expect([liveStatuses(), wakeLocks.size, gps.tasks.size, speaker.isMusicDucked()]).toEqual([0, 0, 0, false]);
 
-  for (const tab of ['Library', 'Settings', 'Map']) await tap(tab);
-  expect(screenName()).toBe('Map');
+  const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
+  for (const name of ['Library', 'Settings', 'Map']) {
+    await tap(name);
+    expect(screenName()).toBe(name);
+    expect(screen.getByRole(tabRole, { selected: true })).toHaveAccessibleName(name);
+  }
   if (Platform.OS === 'android') await expectBackToCloseSearchAndPin();
   expect([fetch.mock.calls, complaints.mock.calls]).toEqual([[], []]);
 });

@@ -150,6 +150,7 @@ test('deleting removes the route and its pack only once Undo has passed', async 
   await wait(5000);
   expect(screen.getByText('No saved routes')).toBeTruthy();
   press('Undo');
+  expect(screen.queryByText('Undo')).toBeNull();
   await wait(20_000);
   expect(removePack).not.toHaveBeenCalled();
 
