@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@shared/components';
-import { useSavedRoutes } from '@shared/storage';
 
+import { useShelf } from '../hooks/useShelf';
 import { useWaysToAdd } from '../hooks/useWaysToAdd';
-import { useDeletion } from '../store/deletionStore';
 
 /** For the header. An empty shelf offers the same two as large buttons. */
 export function LibraryActions(): ReactElement | null {
   const { importing, discovering } = useWaysToAdd();
-  const hiddenIds = useDeletion((state) => state.hiddenIds);
-  const isEmpty = useSavedRoutes(
-    ({ status, summaries, unreadableIds }) =>
-      status === 'ready' && unreadableIds.length === 0 && summaries.every(({ id }) => hiddenIds.includes(id)),
-  );
+  const { saved, routes } = useShelf();
+  const isEmpty = saved.status === 'ready' && routes.length + saved.unreadableIds.length === 0;
   return isEmpty ? null : (
     <>
       <IconButton color="white" {...discovering} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RouteSummary } from '@core/model';
@@ -6,22 +6,17 @@ import { Button, EmptyState, Text } from '@shared/components';
 import { space } from '@shared/design';
 import { t } from '@shared/i18n';
 import { SavedList } from '@shared/savedList';
-import { useSavedRoutes } from '@shared/storage';
 
 import { SavedRouteItem } from './SavedRouteItem';
+import { useShelf } from '../hooks/useShelf';
 import { useWaysToAdd } from '../hooks/useWaysToAdd';
-import { deleteForGood, useDeletion } from '../store/deletionStore';
+import { deleteForGood } from '../store/deletionStore';
 
 const renderRoute = ({ item }: { item: RouteSummary }): ReactElement => <SavedRouteItem route={item} />;
 
 export function RouteShelf(): ReactElement {
   const { importing, discovering } = useWaysToAdd();
-  const saved = useSavedRoutes();
-  const hiddenIds = useDeletion((state) => state.hiddenIds);
-  const routes = useMemo(
-    () => saved.summaries.filter(({ id }) => !hiddenIds.includes(id)),
-    [saved.summaries, hiddenIds],
-  );
+  const { saved, routes } = useShelf();
   return (
     <SavedList
       saved={saved}

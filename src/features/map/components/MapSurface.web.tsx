@@ -44,9 +44,14 @@ function poseOf(map: maplibre.Map): MapPose {
 /** Giving up the graphics context takes several frames, which the next screen should not wait for. */
 function removeLater(map: maplibre.Map): void {
   map.remove = () => {
-    Object.assign(map, { resize: () => map, redraw: () => map, triggerRepaint() {} });
-    // Otherwise each source would serialise the whole style to take its layers out.
-    Object.assign(map, { getSource() {}, getLayer() {} });
+    // A source that still found itself on the map would serialise the whole style to take its layers out.
+    Object.assign(map, {
+      resize: () => map,
+      redraw: () => map,
+      triggerRepaint() {},
+      getSource() {},
+      getLayer() {},
+    });
     setTimeout(() => maplibre.Map.prototype.remove.call(map), REMOVE_AFTER_MS);
   };
 }
