@@ -32,6 +32,8 @@ const Tab = memo(function Tab({ name, isSelected, navigation }: TabProps): React
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       label={title}
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >

@@ -15,7 +15,8 @@ interface SavedRouteItemProps {
 function UnlessDeleted({ route, children }: PropsWithChildren<SavedRouteItemProps>): ReactElement {
   const isDeleted = useDeletion(({ hiddenIds }) => hiddenIds.includes(route.id));
   return (
-    <View aria-hidden={isDeleted} style={isDeleted && styles.deleted}>
+    // A phone would otherwise create this view on deletion, and move the row into it in mid-swipe.
+    <View collapsable={false} aria-hidden={isDeleted} style={isDeleted && styles.deleted}>
       {children}
     </View>
   );

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PLACES_SHEET_PCT } from '@features/pois';
-import { IconButton, Lagging } from '@shared/components';
+import { IconButton } from '@shared/components';
 import { radius, space, themedStyles } from '@shared/design';
 import { t } from '@shared/i18n';
 
@@ -26,18 +26,18 @@ export function Cockpit(): ReactElement {
   const [dashboardHeight, onDashboardLayout] = useHeight();
   const edges = { top: insets.top + space.sm, bottom: Math.max(insets.bottom, space.sm) };
   const placesHeight = ((useWindowDimensions().height - edges.top) * PLACES_SHEET_PCT) / 100;
+  // The map makes room for the places after their sheet has answered the tap.
+  const coveredBelow = useDeferredValue(panel === 'places' ? placesHeight : edges.bottom + dashboardHeight);
 
   return (
     <View style={styles.screen}>
       <View style={styles.screen} aria-hidden={panel === 'stops'}>
-        <Lagging>
-          <RideMap
-            isFollowing={isFollowing}
-            top={edges.top + cueHeight}
-            bottom={panel === 'places' ? placesHeight : edges.bottom + dashboardHeight}
-            onUserMove={letGo}
-          />
-        </Lagging>
+        <RideMap
+          isFollowing={isFollowing}
+          top={edges.top + cueHeight}
+          bottom={coveredBelow}
+          onUserMove={letGo}
+        />
         <View style={[styles.overlay, edges]}>
           <View onLayout={onCueLayout}>
             <CueCard />
